@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import {
+  BASIS_POINTS_PER_WHOLE,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PRICE,
+  MAX_QUANTITY,
+  MAX_SHORT_TEXT_LENGTH,
+} from '@/constants/limits';
+
+import { isValidDate } from '../dates';
+import { type ValidationCode, ValidationError } from '../errors';
+import { countCharacters, normalizeText } from '../text';
+
+/** Type-checks a validation code where zod accepts any string. */
+export function toIssueMessage(code: ValidationCode): string {
+  return code;
+}
+
+function createTextField(maxLength: number, code: ValidationCode) {
+  return z
+    .string(toIssueMessage('invalidValue'))
+    .overwrite(normalizeText)
+    .refine((text) => countCharacters(text) <= maxLength, code);
+}
+
+/** Empty text becomes null. */
+function createOptionalTextField(maxLength: number, code: ValidationCode) {
+  return createTextField(maxLength, code)
+    .nullable()
+    .transform((text) => text || null);
+}
+
+export function createIntegerField(minimum: number, maximum: number, code: ValidationCode) {
+  return z
+    .number(code)
+    .refine((value) => Number.isInteger(value) && value >= minimum && value <= maximum, code);
+}
+
+export const idField = z
+  .string(toIssueMessage('invalidValue'))
+  .regex(/^\d+$/, toIssueMessage('invalidValue'));
+export const nameField = createTextField(MAX_NAME_LENGTH, 'nameTooLong').min(
+  1,
+  toIssueMessage('nameRequired'),
+);
+export const shortTextField = createOptionalTextField(MAX_SHORT_TEXT_LENGTH, 'textTooLong');
+export const noteField = createOptionalTextField(MAX_NOTE_LENGTH, 'noteTooLong');
+export const priceField = createIntegerField(0, MAX_PRICE, 'priceOutOfRange');
+export const commissionField = createIntegerField(0, BASIS_POINTS_PER_WHOLE, 'commissionOutOfRange');
+export const stockLevelField = createIntegerField(0, MAX_QUANTITY, 'stockLevelOutOfRange');
+export const quantityField = createIntegerField(1, MAX_QUANTITY, 'quantityOutOfRange');
+export const dateField = z
+  .string(toIssueMessage('invalidDate'))
+  .refine(isValidDate, toIssueMessage('invalidDate'));
+
+/** Returns the normalized value, or throws a ValidationError for the first issue. */
+export function parseRecord<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input, { error: () => toIssueMessage('invalidValue') });
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new ValidationError(issue?.path.join('.') ?? '', issue?.message as ValidationCode);
+}

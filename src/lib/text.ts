@@ -1,0 +1,41 @@
+const THAI_LEADING_VOWEL = /([\u0E40-\u0E44])([\u0E01-\u0E2E])/g;
+const LATIN_ACCENTS_AND_THAI_TONE_MARKS = /[\u0300-\u036F\u0E47-\u0E4C]/g;
+
+/** Returns the stored form of text: trimmed NFC. NUL is removed because SQLite's text functions stop at it. */
+export function normalizeText(text: string): string {
+  return text.replaceAll('\0', '').normalize('NFC').trim();
+}
+
+/** Returns the key that search and SKU uniqueness compare. SQLite itself folds the case of ASCII only. */
+export function toSearchKey(text: string): string {
+  return text.normalize('NFKC').toLowerCase().trim();
+}
+
+/**
+ * Returns a key whose code point order is dictionary order for English and Thai: accents and tone
+ * marks are ignored, and a Thai leading vowel sorts after its consonant.
+ */
+export function toSortKey(text: string): string {
+  return toSearchKey(text)
+    .normalize('NFD')
+    .replace(LATIN_ACCENTS_AND_THAI_TONE_MARKS, '')
+    .replace(THAI_LEADING_VOWEL, '$2$1');
+}
+
+/** Keeps the items whose search key contains every word of `query`. */
+export function filterBySearch<Item>(
+  items: readonly Item[],
+  query: string,
+  getSearchKey: (item: Item) => string,
+): Item[] {
+  const words = toSearchKey(query).split(/\s+/);
+  return items.filter((item) => {
+    const searchKey = getSearchKey(item);
+    return words.every((word) => searchKey.includes(word));
+  });
+}
+
+/** Counts code points, as SQLite's `length()` does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    notABackup: 'This file is not a Tallyshelf backup.',
+  },
+};

@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    sharingUnavailable: 'Sharing is not available on this device.',
+  },
+};

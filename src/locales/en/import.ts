@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    emptyFile: 'This file is empty.',
+  },
+};

@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    stockChanged: 'Stock changed during this visit. Check the counts again.',
+  },
+};

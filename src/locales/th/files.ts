@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    sharingUnavailable: 'อุปกรณ์นี้ไม่รองรับการแชร์',
+  },
+};

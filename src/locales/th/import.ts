@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    emptyFile: 'ไฟล์นี้ว่างเปล่า',
+  },
+};

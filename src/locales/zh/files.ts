@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    sharingUnavailable: '此设备无法使用分享功能。',
+  },
+};

@@ -1,0 +1,5 @@
+export default {
+  errors: {
+    emptyFile: '此文件是空的。',
+  },
+};
