@@ -1,0 +1,29 @@
+import type { Currency, Preferences } from '@/lib/settings';
+
+import { createDatabase, type Database, type SqlDriver } from './connection';
+import { applyMigrations, getSupportedSchemaVersion } from './migrations';
+import { insertInitialSettings } from './repos/settings';
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;`;
+
+/** Migrates the database and, on first run, stores `initialSettings`. Closes `driver` on failure. */
+export async function openDatabase(
+  driver: SqlDriver,
+  initialSettings: Preferences & Currency,
+): Promise<Database> {
+  const database = createDatabase(driver);
+  try {
+    // Switching to WAL writes to the file, so a newer database is refused first.
+    const schemaVersion = await getSupportedSchemaVersion(database);
+    await database.execute(CONNECTION_PRAGMAS);
+    await applyMigrations(database, schemaVersion);
+    await insertInitialSettings(database, initialSettings);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
