@@ -1,0 +1,30 @@
+import type { PremiumStatus } from './entitlement';
+import type { PremiumPlan } from './settings';
+
+export interface Offer {
+  id: string;
+  title: string;
+  /** Formatted by the store, in the buyer's currency. */
+  price: string;
+  period: PremiumPlan;
+}
+
+export interface PurchaseResult extends PremiumStatus {
+  /** The store is waiting for a payment or an approval. A status event reports the outcome. */
+  pending: boolean;
+}
+
+/** Every asynchronous method rejects with a BillingError. */
+export interface BillingService {
+  /** False when statuses have no expiry. The cached expiry is then not a renewal date. */
+  readonly reportsExpiry: boolean;
+  getOffers(): Promise<Offer[]>;
+  purchase(packageId: string): Promise<PurchaseResult>;
+  /** May ask the seller to sign in to the store, so it runs only on request. */
+  restore(): Promise<PremiumStatus>;
+  getStatus(): Promise<PremiumStatus>;
+  /** Reports renewals, refunds and completed pending purchases. Returns a function that unsubscribes. */
+  addStatusListener(listener: (status: PremiumStatus) => void): () => void;
+  /** Returns the store's page for changing or cancelling the subscription. */
+  getManagementUrl(plan: PremiumPlan | null): string;
+}
