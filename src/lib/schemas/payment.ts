@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { MAX_PAYMENT_AMOUNT } from '@/constants/limits';
+
+import type { Id, IsoDate, MinorUnits } from '../model';
+import { createIntegerField, dateField, idField, noteField, toIssueMessage } from './fields';
+import { createTypedAmountField, type NumberFormat } from './typed-fields';
+
+export const PAYMENT_KINDS = ['payment', 'adjustment'] as const;
+export type PaymentKind = (typeof PAYMENT_KINDS)[number];
+
+export interface PaymentInput {
+  shopId: Id;
+  kind: PaymentKind;
+  /** Positive for a payment. An adjustment is signed, and a positive one raises the balance. */
+  amount: MinorUnits;
+  date: IsoDate;
+  /** Required for an adjustment. */
+  note: string | null;
+}
+
+export interface Payment extends PaymentInput {
+  id: Id;
+}
+
+const NOTE_REQUIRED = { path: ['note'], error: toIssueMessage('noteRequired') };
+
+function hasRequiredNote({ kind, note }: Pick<PaymentInput, 'kind' | 'note'>): boolean {
+  return kind === 'payment' || note !== null;
+}
+
+export const paymentSchema = z
+  .object({
+    shopId: idField,
+    kind: z.enum(PAYMENT_KINDS),
+    amount: createIntegerField(-MAX_PAYMENT_AMOUNT, MAX_PAYMENT_AMOUNT, 'amountOutOfRange'),
+    date: dateField,
+    note: noteField,
+  })
+  .refine(({ kind, amount }) => (kind === 'adjustment' ? amount !== 0 : amount > 0), {
+    path: ['amount'],
+    error: toIssueMessage('amountOutOfRange'),
+  })
+  .refine(hasRequiredNote, NOTE_REQUIRED) satisfies z.ZodType<PaymentInput>;
+
+export function createTypedPaymentAmountField(numberFormat: NumberFormat) {
+  return createTypedAmountField(numberFormat).pipe(
+    createIntegerField(1, MAX_PAYMENT_AMOUNT, 'amountOutOfRange'),
+  );
+}
+
+/** The number pad has no minus key, so an adjustment's sign is a separate `direction` field. */
+export function createPaymentFormSchema(numberFormat: NumberFormat) {
+  return z
+    .object({
+      kind: z.enum(PAYMENT_KINDS),
+      direction: z.enum(['increase', 'decrease']),
+      amount: createTypedPaymentAmountField(numberFormat),
+      date: dateField,
+      note: noteField,
+    })
+    .refine(hasRequiredNote, NOTE_REQUIRED)
+    .transform(({ direction, ...payment }) => ({
+      ...payment,
+      amount: payment.kind === 'adjustment' && direction === 'decrease' ? -payment.amount : payment.amount,
+    }));
+}
+
+export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;
