@@ -1,0 +1,15 @@
+/**
+ * Every table that holds the seller's records, which is all but `settings`. A table comes after the
+ * tables that it references: insert in this order, and delete in reverse.
+ */
+export const RECORD_TABLES = [
+  'shops',
+  'products',
+  'shop_prices',
+  'batches',
+  'movements',
+  'payments',
+  'visits',
+] as const;
+
+export type RecordTable = (typeof RECORD_TABLES)[number];
