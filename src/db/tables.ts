@@ -10,6 +10,12 @@ export const RECORD_TABLES = [
   'movements',
   'payments',
   'visits',
+  'stock_counts',
+  'sale_corrections',
+  'visit_draft_entries',
+  'import_profiles',
+  'import_product_matches',
+  'reported_sales',
 ] as const;
 
 export type RecordTable = (typeof RECORD_TABLES)[number];
