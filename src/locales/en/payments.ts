@@ -1,1 +1,6 @@
-export default {};
+export default {
+  kinds: {
+    payment: 'Payment',
+    adjustment: 'Adjustment',
+  },
+};

@@ -1,1 +1,6 @@
-export default {};
+export default {
+  kinds: {
+    payment: '收款',
+    adjustment: '余额调整',
+  },
+};
