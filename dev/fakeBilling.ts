@@ -63,6 +63,7 @@ export function createFakeBilling(clock: { now(): Date }): FakeBilling {
 
   return {
     reportsExpiry: true,
+    legalUrls: { terms: 'https://tallyshelf.example/terms', privacy: 'https://tallyshelf.example/privacy' },
     getStatus,
     restore: getStatus,
     async getOffers() {

@@ -14,10 +14,17 @@ export interface PurchaseResult extends PremiumStatus {
   pending: boolean;
 }
 
+export interface LegalUrls {
+  terms: string;
+  privacy: string;
+}
+
 /** Every asynchronous method rejects with a BillingError. */
 export interface BillingService {
   /** False when statuses have no expiry. The cached expiry is then not a renewal date. */
   readonly reportsExpiry: boolean;
+  /** The pages that the stores require beside an offer. Null when the build sells nothing. */
+  readonly legalUrls: LegalUrls | null;
   getOffers(): Promise<Offer[]>;
   purchase(packageId: string): Promise<PurchaseResult>;
   /** May ask the seller to sign in to the store, so it runs only on request. */

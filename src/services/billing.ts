@@ -33,6 +33,7 @@ export function createBillingService(): BillingService {
   return {
     ...(store && nativeModule ? createStoreBilling(nativeModule, store) : UNAVAILABLE_STORE),
     reportsExpiry: isAppStore,
+    legalUrls: store?.legalUrls ?? null,
     getManagementUrl(plan) {
       if (isAppStore) return APP_STORE_SUBSCRIPTIONS_URL;
       if (!store || plan === null) return PLAY_SUBSCRIPTIONS_URL;

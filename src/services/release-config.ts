@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 
+import type { LegalUrls } from '@/lib/billing';
 import type { PremiumPlan } from '@/lib/settings';
 
 export interface StoreConfig {
   productIds: Record<PremiumPlan, string>;
   playPublicKey: string;
-  termsUrl: string;
-  privacyUrl: string;
+  legalUrls: LegalUrls;
 }
 
 /** The values that `app.config.ts` took from the build's environment. */

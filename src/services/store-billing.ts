@@ -6,7 +6,7 @@ import type { PremiumPlan } from '@/lib/settings';
 import type { StoreBillingModule, StoreOffer, StorePurchase } from '../../modules/store-billing';
 import type { StoreConfig } from './release-config';
 
-type StoreBilling = Omit<BillingService, 'reportsExpiry' | 'getManagementUrl'>;
+type StoreBilling = Omit<BillingService, 'reportsExpiry' | 'legalUrls' | 'getManagementUrl'>;
 
 const PLANS: readonly PremiumPlan[] = ['yearly', 'monthly'];
 
