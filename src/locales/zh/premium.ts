@@ -1,4 +1,81 @@
 export default {
+  title: '高级版',
+  reasons: {
+    shops: {
+      title: '店铺再多也放得下',
+      message: '免费版最多使用 {{shopLimit}} 家店铺，高级版不限数量。',
+    },
+    products: {
+      title: '商品再多也放得下',
+      message: '免费版最多使用 {{productLimit}} 种商品，高级版不限数量。',
+    },
+    reports: {
+      title: '查看任意时间段',
+      message: '免费版只能查看本月报表，高级版可查看全部历史。',
+    },
+    export: {
+      title: '把数据带到任何地方',
+      message: '导出表格是高级版功能。',
+    },
+    backup: {
+      title: '让记录更安全',
+      message: '保存备份是高级版功能，恢复备份始终免费。',
+    },
+    upgrade: {
+      title: '生意增长不受限',
+      message: '免费版最多 {{shopLimit}} 家店铺、{{productLimit}} 种商品，高级版不限数量。',
+    },
+  },
+  benefits: {
+    shops: '店铺数量不限',
+    products: '商品数量不限',
+    reports: '任意时间段的报表',
+    export: '导出表格和备份',
+  },
+  plans: {
+    yearly: {
+      name: '按年订阅',
+      billing: '每年扣款一次',
+      buy: '以 {{price}} 按年订阅',
+      active: '高级版（按年）',
+    },
+    monthly: {
+      name: '按月订阅',
+      billing: '每月扣款一次',
+      buy: '以 {{price}} 按月订阅',
+      active: '高级版（按月）',
+    },
+  },
+  buy: '购买高级版',
+  purchasing: '正在等待应用商店…',
+  renewalSummary: '自动续订，直至取消。',
+  renewalTerms:
+    '费用从你的应用商店账号扣除。如不想续订，请在本期结束至少 24 小时前到应用商店取消。无论是否续订，你的记录都会保留。',
+  terms: '使用条款',
+  privacy: '隐私政策',
+  offersErrorTitle: '无法加载价格',
+  pendingTitle: '等待付款确认',
+  pendingMessage: '应用商店正在等待付款或批准。完成后高级版会自动开通，你可以先继续使用。',
+  successTitle: '已开通高级版',
+  successMessage: '谢谢支持，所有限制均已解除。',
+  continue: '继续',
+  restore: '恢复购买',
+  restored: '已恢复高级版',
+  nothingToRestore: '此商店账号没有有效的订阅。',
+  manage: '管理订阅',
+  refresh: '刷新状态',
+  refreshed: '状态已是最新',
+  upgrade: '开通高级版',
+  status: {
+    freeTitle: '免费版',
+    free: '{{shopLimit}} 家店铺、{{productLimit}} 种商品和本月报表',
+    lapsedTitle: '高级版已到期',
+    lapsed: '你仍可查看和编辑所有记录。',
+    activeUntil: '将于 {{date}} 续订或到期',
+    activeUndated: '使用中。续订日期请在商店账号中查看。',
+    grace: '续订尚未确认，高级版可继续使用至 {{date}}。',
+    checked: '上次检查：{{date}}',
+  },
   errors: {
     network: '无法连接应用商店，请检查网络后重试。',
     unavailable: '此版本的应用或这部手机暂不支持购买。',
