@@ -31,8 +31,8 @@ export function unescapeTextCell(cell: string): string {
   return cell.startsWith("'") && needsTextPrefix(cell) ? cell.slice(1) : cell;
 }
 
-function formatCell(cell: CsvCell): string {
-  if (cell === null) return '';
+function formatCell(cell: CsvCell): string | null {
+  if (cell === null) return null;
   if (typeof cell === 'string') return escapeTextCell(cell);
   return typeof cell === 'number' ? String(cell) : cell.literal;
 }
