@@ -27,3 +27,9 @@ export function* splitIntoChunks<Item>(items: readonly Item[], chunkSize: number
     yield items.slice(start, start + chunkSize);
   }
 }
+
+/** The first item wins a tie. */
+export function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) => number): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(values.reduce((maximum, value) => Math.max(maximum, value), -Infinity))];
+}

@@ -31,7 +31,7 @@ const SELECT_STOCK_LEVELS = `
     0
   FROM products WHERE id IN (${ID_LIST})`;
 
-function listStockLevels(executor: SqlExecutor, keys: readonly StockKey[], condition: string) {
+export function listStockLevels(executor: SqlExecutor, keys: readonly StockKey[], condition: string) {
   return executor.getAll<StockLevel>(`SELECT * FROM (${SELECT_STOCK_LEVELS}) WHERE ${condition}`, [
     toStockKeyList(uniqueBy(keys, serializeStockKey)),
     toIdList(keys.map((key) => key.productId)),

@@ -1,0 +1,64 @@
+import type { ImportKind } from '../answers';
+import { type ColumnMapping, type Field, FIELDS_BY_KIND } from './fields';
+import { listHeaderAliases } from './header-aliases';
+import { removeHeaderUnit, toHeaderKey } from './header-key';
+import { VENDOR_FORMATS, type VendorFormat } from './vendor-formats';
+
+export interface RecognizedColumns {
+  mapping: ColumnMapping;
+  format: VendorFormat | null;
+  /** Fields that several columns name equally well. They are left unmapped. */
+  ambiguousFields: Field[];
+}
+
+function findIndexes(headerKeys: readonly string[], isMatch: (headerKey: string) => boolean): number[] {
+  return headerKeys.flatMap((headerKey, index) => (isMatch(headerKey) ? [index] : []));
+}
+
+function findVendorColumns(headerKeys: readonly string[], patterns: readonly string[]): number[] {
+  const indexes = patterns.flatMap((pattern) => {
+    const patternKey = toHeaderKey(pattern);
+    const isPrefix = pattern.endsWith('*');
+    return findIndexes(headerKeys, (key) => (isPrefix ? key.startsWith(patternKey) : key === patternKey));
+  });
+  return [...new Set(indexes)];
+}
+
+/** Returns the columns under the best alias that the file has. */
+function findAliasedColumns(headerKeys: readonly string[], aliases: readonly string[]): number[] {
+  const unitlessKeys = headerKeys.map(removeHeaderUnit);
+  for (const alias of aliases) {
+    const keys = headerKeys.includes(alias) ? headerKeys : unitlessKeys;
+    if (keys.includes(alias)) return findIndexes(keys, (key) => key === alias);
+  }
+  return [];
+}
+
+export function getMappedHeaderKey(
+  headerKeys: readonly string[],
+  mapping: ColumnMapping,
+  field: Field,
+): string {
+  return headerKeys[mapping[field]?.[0] ?? -1] ?? '';
+}
+
+export function recognizeColumns(kind: ImportKind, headerKeys: readonly string[]): RecognizedColumns {
+  const format =
+    VENDOR_FORMATS.find(
+      (candidate) =>
+        candidate.kind === kind &&
+        candidate.signature.every((header) => headerKeys.includes(toHeaderKey(header))),
+    ) ?? null;
+
+  const mapping: ColumnMapping = {};
+  const ambiguousFields: Field[] = [];
+  for (const field of FIELDS_BY_KIND[kind]) {
+    const patterns = format?.columns[field];
+    const indexes = patterns
+      ? findVendorColumns(headerKeys, patterns)
+      : findAliasedColumns(headerKeys, listHeaderAliases(kind, field));
+    if (!patterns && indexes.length > 1) ambiguousFields.push(field);
+    else if (indexes.length > 0) mapping[field] = indexes;
+  }
+  return { mapping, format, ambiguousFields };
+}

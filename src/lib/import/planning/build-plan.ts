@@ -1,0 +1,165 @@
+import { splitIntoChunks } from '../../collections';
+import { type ProgressCallback, scaleProgress } from '../../progress';
+import type { ImportKind } from '../answers';
+import { resolveCellFormat } from '../cells/cell-format';
+import { createRowReader } from '../cells/row-reader';
+import { createRowClassifier, type TableRow } from '../cells/table-rows';
+import { type Field, isMapped, listMissingFields } from '../columns/fields';
+import { detectLayout, type TableLayout, toProfileHeaderKeys } from '../columns/layout';
+import { type Cell, isFilledCell } from '../files/sheet';
+import type { ImportPlan, ImportQuestion, ImportRequest, PlannedChanges, SkippedRow } from '../plan';
+import type { StoredRecords } from '../stored-records';
+import { planMovements } from './plan-movements';
+import { planOpeningStock } from './plan-opening-stock';
+import { planProducts } from './plan-products';
+import { planSales } from './plan-sales';
+import { planShops } from './plan-shops';
+import { type PlanningContext, ROWS_PER_PROGRESS_STEP } from './planning-context';
+
+const PLANNERS: Record<ImportKind, (context: PlanningContext) => Promise<Partial<PlannedChanges>>> = {
+  shops: planShops,
+  products: planProducts,
+  'opening-stock': planOpeningStock,
+  movements: planMovements,
+  sales: planSales,
+};
+
+const CLASSIFICATION_PROGRESS_SHARE = 0.2;
+
+const NO_CHANGES: PlannedChanges = {
+  readyRowCount: 0,
+  shops: { additions: [], updates: [] },
+  products: { additions: [], updates: [] },
+  changedRecordCount: 0,
+  movements: [],
+  reportedSales: [],
+  comparison: [],
+  missingStock: [],
+};
+
+/** Until these are answered, a row may only seem invalid and a stock may only seem short. */
+const FORMAT_QUESTIONS: readonly ImportQuestion['type'][] = [
+  'column',
+  'dateOrder',
+  'decimalSeparator',
+  'period',
+];
+
+function listUnresolvedFields(
+  { kind, shopId }: ImportRequest,
+  { mapping, ambiguousFields }: TableLayout,
+): Field[] {
+  const lacksShop = kind === 'opening-stock' && shopId === undefined && !isMapped(mapping, 'shop');
+  return [
+    ...new Set([
+      ...listMissingFields(kind, mapping),
+      ...ambiguousFields,
+      ...(lacksShop ? ['shop' as const] : []),
+    ]),
+  ];
+}
+
+async function separateDataRows(
+  sheetRows: readonly Cell[][],
+  layout: TableLayout,
+  { products }: StoredRecords,
+  onProgress?: ProgressCallback,
+) {
+  const classifyRow = createRowClassifier(
+    sheetRows,
+    layout,
+    products.map((product) => product.name),
+  );
+  const rows: TableRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  let rowNumber = 0;
+  for (const chunk of splitIntoChunks(sheetRows, ROWS_PER_PROGRESS_STEP)) {
+    for (const cells of chunk) {
+      rowNumber += 1;
+      if (rowNumber === layout.headerRowIndex + 1 || !cells.some(isFilledCell)) continue;
+      const row = { rowNumber, cells };
+      const skippedRow = classifyRow(row);
+      if (skippedRow) skippedRows.push(skippedRow);
+      else rows.push(row);
+    }
+    await onProgress?.(rowNumber / sheetRows.length);
+  }
+  return { rows, skippedRows };
+}
+
+function listQuestions(context: PlanningContext, isProvisional: boolean): ImportQuestion[] {
+  const invalidRows = context.skippedRows.filter((row) => row.reason === 'invalid');
+  const hasInvalidRows = invalidRows.length > 0 && !context.answers.skipInvalid && !isProvisional;
+  const openItems = context.unmatchedItems.filter((item) => item.recordId === null && !item.isSkipped);
+  return [
+    ...context.questions.filter((question) => question.type !== 'missingStock'),
+    ...openItems.map((item) => ({ type: 'unmatched', item }) as const),
+    ...(hasInvalidRows ? [{ type: 'invalidRows', rows: invalidRows } as const] : []),
+    ...context.questions.filter((question) => question.type === 'missingStock' && !isProvisional),
+  ];
+}
+
+/** Works out everything that importing the file would write, skip or ask. It writes nothing. */
+export async function buildImportPlan(
+  request: ImportRequest,
+  records: StoredRecords,
+  onProgress?: ProgressCallback,
+): Promise<ImportPlan> {
+  const { kind, file, answers } = request;
+  const { currencyDecimals, today } = records;
+  const layout = detectLayout(kind, file, answers, records.profile);
+  const unresolvedFields = listUnresolvedFields(request, layout);
+  const sheetRows = unresolvedFields.length > 0 ? [] : (file.sheets[layout.sheetIndex]?.rows ?? []);
+  const { rows, skippedRows } = await separateDataRows(
+    sheetRows,
+    layout,
+    records,
+    scaleProgress(onProgress, 0, CLASSIFICATION_PROGRESS_SHARE),
+  );
+
+  const format = resolveCellFormat({ rows, layout, answers, currencyDecimals });
+  const { cellFormat } = format;
+  const context: PlanningContext = {
+    ...request,
+    records,
+    layout,
+    cellFormat,
+    rows,
+    reader: createRowReader({ ...format, layout, currencyDecimals, today }),
+    onProgress: scaleProgress(onProgress, CLASSIFICATION_PROGRESS_SHARE, 1),
+    questions: [
+      ...unresolvedFields.map((field) => ({ type: 'column', field }) as const),
+      ...format.questions,
+    ],
+    skippedRows,
+    unmatchedItems: [],
+    notices: new Map(),
+  };
+  const changes = unresolvedFields.length > 0 ? {} : await PLANNERS[kind](context);
+
+  skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+  const isProvisional = context.questions.some((question) => FORMAT_QUESTIONS.includes(question.type));
+  return {
+    ...NO_CHANGES,
+    ...changes,
+    kind,
+    shopId: request.shopId ?? null,
+    layout,
+    cellFormat,
+    questions: listQuestions(context, isProvisional),
+    isProvisional,
+    skippedRows,
+    unmatchedItems: context.unmatchedItems,
+    notices: context.notices,
+    profile:
+      kind === 'sales'
+        ? {
+            ...cellFormat,
+            dateOrder: cellFormat.dateOrder ?? layout.profile?.dateOrder ?? null,
+            headerKeys: toProfileHeaderKeys(layout),
+            encoding: file.encoding,
+          }
+        : null,
+    revision: records.revision,
+  };
+}

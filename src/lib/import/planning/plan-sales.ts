@@ -1,0 +1,140 @@
+import { BASIS_POINTS_PER_WHOLE } from '@/constants/limits';
+
+import { groupBy, sumBy } from '../../collections';
+import { ImportError, RecordNotFoundError } from '../../errors';
+import type { DateRange, MovementInput, Shop } from '../../model';
+import { getRememberedAmountType } from '../cells/cell-format';
+import { isMoneyCell } from '../cells/numbers';
+import { isMapped } from '../columns/fields';
+import { HEADER_SEARCH_ROWS } from '../limits';
+import type { PlannedChanges, ReportedSale, SalesComparison } from '../plan';
+import { createPayoutConverter, prorateLineTotal, splitLineTotal } from './amounts';
+import { addNotice, type PlanningContext, skipRow } from './planning-context';
+import { compareByDate, fillPriceSnapshots } from './price-snapshots';
+import { describeReportedRow, reconcileSales, type ReconciledRow } from './reconcile-sales';
+import { resolveReportPeriod } from './report-period';
+import { readReportRows, type ReportRow } from './report-rows';
+import { projectStock, type RowUnits, UNIT_EFFECTS } from './stock-projection';
+
+/** Its `quantity` is the row's new units. */
+type SalesEntry = ReconciledRow & RowUnits;
+
+/** The order does not depend on the file's, so neither does the choice of rows that count as recorded. */
+function compareReportRows(first: ReportRow, second: ReportRow): number {
+  return (
+    compareByDate(
+      { type: first.type, date: first.date ?? '' },
+      { type: second.type, date: second.date ?? '' },
+    ) ||
+    Number(first.productId) - Number(second.productId) ||
+    first.quantity - second.quantity ||
+    (first.amount ?? -1) - (second.amount ?? -1)
+  );
+}
+
+function askAboutAmounts({ layout, rows, answers, questions }: PlanningContext): void {
+  // List prices must not stand in for amounts whose header was merely not recognized.
+  const hasMoneyCells = rows.slice(0, HEADER_SEARCH_ROWS).some((row) => row.cells.some(isMoneyCell));
+  if (layout.mapping.amount === undefined && hasMoneyCells)
+    questions.push({ type: 'column', field: 'amount' });
+  else if (!answers.amountType && !getRememberedAmountType(layout)) questions.push({ type: 'amountType' });
+}
+
+/** Builds the new units' movements and their links. A link's index counts from `firstIndex`. */
+function buildMovements(
+  context: PlanningContext,
+  shop: Shop,
+  entries: readonly SalesEntry[],
+  period: DateRange,
+  firstIndex: number,
+) {
+  const isPayout = context.cellFormat.amountType === 'payout';
+  const convertPayout = createPayoutConverter(shop.commissionBasisPoints);
+  const movements: MovementInput[] = [];
+  const links: ReportedSale[] = [];
+
+  for (const { reportRow, type, shopId, productId, date, quantity } of entries) {
+    let parts: Pick<MovementInput, 'quantity' | 'unitPrice' | 'commissionBasisPoints'>[] = [{ quantity }];
+    if (reportRow.amount !== null) {
+      const amount = prorateLineTotal(reportRow.amount, quantity, reportRow.quantity);
+      const revenue = isPayout ? Math.abs(convertPayout(UNIT_EFFECTS[type].unitsSold * amount)) : amount;
+      const commissionBasisPoints = isPayout ? shop.commissionBasisPoints : null;
+      parts = splitLineTotal(revenue, quantity).map((part) => ({ ...part, commissionBasisPoints }));
+    } else if (isMapped(context.layout.mapping, 'amount')) {
+      addNotice(context, 'defaultPrice', reportRow.row.rowNumber);
+    }
+
+    for (const part of parts) {
+      const movement = { index: firstIndex + movements.length };
+      links.push({
+        ...describeReportedRow(reportRow, period),
+        movement,
+        parentId: null,
+        unitCount: part.quantity,
+      });
+      movements.push({ type, shopId, productId, date, ...part });
+    }
+  }
+  return { movements, links };
+}
+
+function compareByProduct({ records }: PlanningContext, entries: readonly SalesEntry[]): SalesComparison[] {
+  const comparedEntries = entries.filter((entry) => entry.recordedUnits + entry.newUnits > 0);
+  const entriesByProduct = groupBy(comparedEntries, (entry) => entry.productId);
+  return records.products.flatMap(({ id: productId, name: productName }) => {
+    const productEntries = entriesByProduct.get(productId);
+    if (!productEntries) return [];
+    const sumNetUnits = (field: 'recordedUnits' | 'newUnits') =>
+      sumBy(productEntries, (entry) => UNIT_EFFECTS[entry.type].unitsSold * entry[field]);
+    const [recordedUnits, addedUnits] = [sumNetUnits('recordedUnits'), sumNetUnits('newUnits')];
+    return [{ productId, productName, reportedUnits: recordedUnits + addedUnits, recordedUnits, addedUnits }];
+  });
+}
+
+export async function planSales(context: PlanningContext): Promise<Partial<PlannedChanges>> {
+  const { records, answers } = context;
+  const shop = records.shops.find(({ id }) => id === context.shopId);
+  if (!shop) throw new RecordNotFoundError('shops', context.shopId ?? '');
+  if (context.cellFormat.amountType === 'payout' && shop.commissionBasisPoints === BASIS_POINTS_PER_WHOLE) {
+    throw new ImportError('payoutAtFullCommission', { shop: shop.name });
+  }
+  askAboutAmounts(context);
+  const period = resolveReportPeriod(context);
+
+  const reportRows = (await readReportRows(context, shop)).sort(compareReportRows);
+  const recordedSales = await records.getRecordedSales(shop.id, period);
+  const reconciledRows = reconcileSales(
+    reportRows,
+    recordedSales,
+    period,
+    answers.ignoreRecordedSales === true,
+  );
+  await context.onProgress?.(1);
+  const entries = reconciledRows.map((reconciled): SalesEntry => {
+    const { row, type, productId, date } = reconciled.reportRow;
+    return {
+      ...reconciled,
+      row,
+      type,
+      productId,
+      shopId: shop.id,
+      quantity: reconciled.newUnits,
+      date: date ?? period.to,
+    };
+  });
+
+  const { acceptedEntries, missingStock, coveringMovements } = await projectStock(context, entries);
+  await context.onProgress?.(1);
+  for (const { row, newUnits, recordedUnits } of acceptedEntries) {
+    if (newUnits === 0) skipRow(context, row, recordedUnits === 0 ? 'duplicate' : 'alreadyRecorded');
+  }
+  const newEntries = acceptedEntries.filter((entry) => entry.newUnits > 0);
+  const { movements, links } = buildMovements(context, shop, newEntries, period, coveringMovements.length);
+  return {
+    readyRowCount: newEntries.length,
+    movements: await fillPriceSnapshots(records, [...coveringMovements, ...movements]),
+    reportedSales: [...acceptedEntries.flatMap((entry) => entry.links), ...links],
+    comparison: compareByProduct(context, acceptedEntries),
+    missingStock,
+  };
+}

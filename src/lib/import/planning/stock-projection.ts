@@ -1,0 +1,133 @@
+import { MAX_QUANTITY } from '@/constants/limits';
+
+import { indexBy } from '../../collections';
+import {
+  type IsoDate,
+  type MovementInput,
+  type MovementType,
+  serializeStockKey,
+  type StockKey,
+} from '../../model';
+import type { TableRow } from '../cells/table-rows';
+import type { MissingStock } from '../plan';
+import type { StoredStockLevel } from '../stored-records';
+import { type PlanningContext, rejectRow } from './planning-context';
+
+/**
+ * The `movement_effects` view for one unit, which a preview needs for rows that are not stored yet. A test
+ * compares the two, and the commit validates against the view.
+ */
+export const UNIT_EFFECTS: Record<MovementType, { shopStock: number; onHand: number; unitsSold: number }> = {
+  restock: { shopStock: 1, onHand: -1, unitsSold: 0 },
+  sale: { shopStock: -1, onHand: 0, unitsSold: 1 },
+  return: { shopStock: -1, onHand: 1, unitsSold: 0 },
+  adjust: { shopStock: 0, onHand: 1, unitsSold: 0 },
+  loss: { shopStock: -1, onHand: 0, unitsSold: 0 },
+  refund: { shopStock: 1, onHand: 0, unitsSold: -1 },
+};
+
+/** The units that one row of the file adds. */
+export interface RowUnits extends Pick<MovementInput, 'type' | 'shopId' | 'productId' | 'quantity' | 'date'> {
+  row: TableRow;
+}
+
+interface ProjectedLevel extends StoredStockLevel {
+  /** The date of the file's first row that affects this stock. */
+  firstDate: IsoDate;
+}
+
+function createProjection(storedLevels: readonly StoredStockLevel[]) {
+  const storedByKey = indexBy(storedLevels, serializeStockKey);
+  const levels = new Map<string, ProjectedLevel>();
+
+  function getLevel({ shopId, productId }: StockKey, date: IsoDate): ProjectedLevel {
+    const key = serializeStockKey({ shopId, productId });
+    const level = levels.get(key) ?? {
+      shopId,
+      productId,
+      quantity: 0,
+      unitsSold: 0,
+      ...storedByKey.get(key),
+      firstDate: date,
+    };
+    levels.set(key, level);
+    return level;
+  }
+
+  function addUnits({ type, shopId, productId, quantity, date }: Omit<RowUnits, 'row'>): void {
+    const { shopStock, onHand, unitsSold } = UNIT_EFFECTS[type];
+    getLevel({ shopId: null, productId }, date).quantity += onHand * quantity;
+    const level = getLevel({ shopId, productId }, date);
+    level.quantity += shopStock * quantity;
+    level.unitsSold += unitsSold * quantity;
+  }
+
+  return {
+    getLevel,
+    addUnits,
+    listNegativeLevels: () => [...levels.values()].filter((level) => level.quantity < 0),
+  };
+}
+
+/** A delivery for a shop's stock, or an adjustment for on-hand stock, in lines within the quantity limit. */
+function createCoveringMovements({
+  shopId,
+  productId,
+  quantity,
+  firstDate,
+}: ProjectedLevel): MovementInput[] {
+  return Array.from({ length: Math.ceil(-quantity / MAX_QUANTITY) }, (_, index) => ({
+    type: shopId === null ? 'adjust' : 'restock',
+    shopId,
+    productId,
+    quantity: Math.min(MAX_QUANTITY, -quantity - index * MAX_QUANTITY),
+    date: firstDate,
+  }));
+}
+
+/**
+ * Applies `entries`, which must be sorted by date, to the stored stock. It rejects refunds of more than was
+ * sold, and asks to add the stock that is missing. `coveringMovements` is empty until the seller agrees.
+ */
+export async function projectStock<Entry extends RowUnits>(
+  context: PlanningContext,
+  entries: readonly Entry[],
+) {
+  const { records, reader, answers } = context;
+  const { getLevel, addUnits, listNegativeLevels } = createProjection(await records.listStockLevels(entries));
+  entries.forEach(addUnits);
+
+  const rejectedEntries = new Set<Entry>();
+  for (const entry of entries.toReversed()) {
+    if (entry.type !== 'refund' || entry.quantity === 0 || getLevel(entry, entry.date).unitsSold >= 0)
+      continue;
+    addUnits({ ...entry, quantity: -entry.quantity });
+    rejectedEntries.add(entry);
+    rejectRow(context, entry.row, reader.createError(entry.row, 'product', 'refundWithoutSale'));
+  }
+
+  const productsById = indexBy(records.products, (product) => product.id);
+  const shopsById = indexBy(records.shops, (shop) => shop.id);
+  const missingStock: MissingStock[] = [];
+  const coveringMovements: MovementInput[] = [];
+  // The missing deliveries come out of on-hand stock, so they are added before it is checked.
+  for (const isOnHand of [false, true]) {
+    for (const level of listNegativeLevels().filter(({ shopId }) => (shopId === null) === isOnHand)) {
+      const { shopId, productId } = level;
+      const productName = productsById.get(productId)?.name ?? '';
+      const shopName = shopId === null ? null : (shopsById.get(shopId)?.name ?? '');
+      missingStock.push({ shopId, productId, productName, shopName, quantity: -level.quantity });
+      const movements = createCoveringMovements(level);
+      movements.forEach(addUnits);
+      coveringMovements.push(...movements);
+    }
+  }
+
+  if (missingStock.length > 0 && !answers.addMissingStock)
+    context.questions.push({ type: 'missingStock', missingStock });
+  return {
+    acceptedEntries: entries.filter((entry) => !rejectedEntries.has(entry)),
+    missingStock,
+    coveringMovements: answers.addMissingStock ? coveringMovements : [],
+  };
+}
