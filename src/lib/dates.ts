@@ -25,6 +25,10 @@ export function toLocalNoon(date: IsoDate): Date {
   return dayjs(date).hour(12).toDate();
 }
 
+export function toLocalDayBounds(date: IsoDate): { start: Date; end: Date } {
+  return { start: dayjs(date).startOf('day').toDate(), end: dayjs(date).endOf('day').toDate() };
+}
+
 export function isValidDate(text: string): boolean {
   const match = ISO_DATE_PATTERN.exec(text);
   if (!match || text < EARLIEST_DATE) return false;

@@ -39,3 +39,15 @@ export function filterBySearch<Item>(
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Joins the parts that are present. */
+export function joinParts(parts: readonly (string | null | undefined | false)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** Returns up to two letters for an avatar: one for each Latin word, or the first letter of another script. */
+export function getInitials(name: string): string {
+  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}']*/gu) ?? [name];
+  const [first = '', second = ''] = words.map((word) => Array.from(toSortKey(word))[0] ?? '');
+  return (/^[a-z\d]{2}$/.test(first + second) ? first + second : first).toUpperCase();
+}

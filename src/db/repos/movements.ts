@@ -42,23 +42,15 @@ export async function recordMovements(
   return { batchId, negativeStockDay };
 }
 
-/** `addedMovements` join the edited movement's batch, and are validated together with the edit. */
 export async function updateMovement(
   transaction: Transaction,
   update: MovementUpdate,
   context: WriteContext,
-  addedMovements: readonly MovementInput[] = [],
 ): Promise<MovementSaveResult> {
   const { batchId, productId } = await getMovement(transaction, update.id);
-  const negativeStockDay = await findDayMadeNegative(
-    transaction,
-    [productId, update.changes.productId ?? productId],
-    () =>
-      applyMovementChange(
-        transaction,
-        { updates: [update], insert: { batchId, movements: addedMovements } },
-        context,
-      ),
+  const productIds = [productId, update.changes.productId ?? productId];
+  const negativeStockDay = await findDayMadeNegative(transaction, productIds, () =>
+    applyMovementChange(transaction, { updates: [update] }, context),
   );
   return { batchId, negativeStockDay };
 }

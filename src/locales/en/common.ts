@@ -53,4 +53,23 @@ export default {
     movements: 'Movements',
     reports: 'Reports',
   },
+  onHand: 'On hand',
+  atShops: 'At shops',
+  importSpreadsheet: 'Import a spreadsheet',
+  view: {
+    label: 'View',
+    stock: 'Stock',
+    history: 'History',
+  },
+  record: {
+    active: 'Active',
+    archived: 'Archived',
+    archive: 'Archive',
+    unarchive: 'Unarchive',
+    archiveTitle: 'Archive {{name}}?',
+    staysInTotals: 'That stays in your totals and reports.',
+    archiveOnly: 'This has history, so it can be archived but not deleted.',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage: 'This cannot be undone.',
+  },
 };

@@ -53,4 +53,23 @@ export default {
     movements: 'รายการ',
     reports: 'รายงาน',
   },
+  onHand: 'สต็อกในมือ',
+  atShops: 'สต็อกฝากขาย',
+  importSpreadsheet: 'นำเข้าจากสเปรดชีต',
+  view: {
+    label: 'มุมมอง',
+    stock: 'สต็อก',
+    history: 'ประวัติ',
+  },
+  record: {
+    active: 'ใช้งานอยู่',
+    archived: 'เก็บเข้าคลังแล้ว',
+    archive: 'เก็บเข้าคลัง',
+    unarchive: 'นำกลับมาใช้',
+    archiveTitle: 'เก็บ {{name}} เข้าคลังหรือไม่',
+    staysInTotals: 'ยอดเหล่านี้ยังนับรวมในยอดรวมและรายงาน',
+    archiveOnly: 'รายการนี้มีประวัติแล้ว จึงเก็บเข้าคลังได้แต่ลบไม่ได้',
+    deleteTitle: 'ลบ {{name}} หรือไม่',
+    deleteMessage: 'ลบแล้วจะเรียกคืนไม่ได้',
+  },
 };

@@ -53,4 +53,23 @@ export default {
     movements: '流水',
     reports: '报表',
   },
+  onHand: '手头库存',
+  atShops: '在店库存',
+  importSpreadsheet: '从表格导入',
+  view: {
+    label: '视图',
+    stock: '库存',
+    history: '历史',
+  },
+  record: {
+    active: '使用中',
+    archived: '已归档',
+    archive: '归档',
+    unarchive: '取消归档',
+    archiveTitle: '归档 {{name}}？',
+    staysInTotals: '这些仍会计入总数和报表。',
+    archiveOnly: '已有历史记录，可以归档，但不能删除。',
+    deleteTitle: '删除 {{name}}？',
+    deleteMessage: '删除后无法恢复。',
+  },
 };

@@ -1,0 +1,28 @@
+import type { Id } from '@/lib/model';
+
+import type { SqlExecutor } from '../connection';
+import { getProduct, hasProductHistory } from '../repos/products';
+import { getProductStockTotals, listStockOfProduct } from '../repos/stock';
+
+export type ProductDetail = Awaited<ReturnType<typeof getProductDetail>>;
+
+export async function getProductDetail(executor: SqlExecutor, id: Id) {
+  return {
+    product: await getProduct(executor, id),
+    ...(await getProductStockTotals(executor, id)),
+    shelves: await listStockOfProduct(executor, id),
+  };
+}
+
+export type EditableProduct = Awaited<ReturnType<typeof getEditableProduct>>;
+
+/** The product, and what decides whether it can be deleted or needs a question before archiving. */
+export async function getEditableProduct(executor: SqlExecutor, id: Id) {
+  const product = await getProduct(executor, id);
+  const { unitsOnHand, unitsAtShops } = await getProductStockTotals(executor, id);
+  return {
+    product,
+    hasHistory: await hasProductHistory(executor, id),
+    unitCount: unitsOnHand + unitsAtShops,
+  };
+}
