@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { SPACING } from '@/constants/theme';
+
+import { Field, type FieldProps, useControlStyle } from './field';
+import { Input, type InputProps } from './input';
+import { Text } from './text';
+
+const MOVES_TO_NEXT_FIELD: Partial<InputProps> = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+const NUMERIC: Partial<InputProps> = { ...MOVES_TO_NEXT_FIELD, selectTextOnFocus: true, autoCorrect: false };
+const VERBATIM: Partial<InputProps> = { ...MOVES_TO_NEXT_FIELD, autoCapitalize: 'none', autoCorrect: false };
+
+const KEYBOARDS = {
+  text: MOVES_TO_NEXT_FIELD,
+  lastText: { returnKeyType: 'done' },
+  name: { ...MOVES_TO_NEXT_FIELD, autoCapitalize: 'words', autoCorrect: false },
+  code: VERBATIM,
+  email: { ...VERBATIM, keyboardType: 'email-address' },
+  phone: { ...VERBATIM, keyboardType: 'phone-pad' },
+  integer: { ...NUMERIC, keyboardType: 'number-pad' },
+  decimal: { ...NUMERIC, keyboardType: 'decimal-pad' },
+  multiline: { multiline: true, textAlignVertical: 'top' },
+} satisfies Record<string, Partial<InputProps>>;
+
+export interface TextFieldProps extends FieldProps, InputProps {
+  /** Chooses the keyboard and its return key. */
+  kind?: keyof typeof KEYBOARDS;
+  prefix?: string;
+  suffix?: string;
+}
+
+export function TextField({
+  kind = 'text',
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  prefix,
+  suffix,
+  ...props
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const controlStyle = useControlStyle({ isFocused, isInvalid: Boolean(error) });
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View style={[controlStyle, styles.box]}>
+        {prefix ? <Text color="secondaryText">{prefix}</Text> : null}
+        <Input
+          {...KEYBOARDS[kind]}
+          {...props}
+          label={label}
+          accessibilityHint={error ?? hint}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={kind === 'multiline' && styles.multiline}
+        />
+        {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: SPACING.xs },
+  multiline: { minHeight: 84, paddingVertical: SPACING.md },
+});
