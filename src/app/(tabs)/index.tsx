@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { FirstSteps } from '@/components/home/first-steps';
+import { LatestMovements } from '@/components/home/latest-movements';
+import { MonthHero } from '@/components/home/month-hero';
+import { StockTiles } from '@/components/products/stock-tiles';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/floating-button';
+import { QueryFallbackScreen } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { useFormatter, useToday } from '@/context/settings-context';
+import { useHomeSummaryQuery, useTotalReceivableQuery } from '@/hooks/use-home';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const today = useToday();
+  // The summary is requested first, so it shows while the slower query runs.
+  const summaryQuery = useHomeSummaryQuery();
+  const receivableQuery = useTotalReceivableQuery();
+  const header = {
+    title: t('common.appName'),
+    subtitle: formatDay(today, 'weekday'),
+    action: {
+      label: t('home.settings'),
+      icon: 'settings-outline',
+      onPress: () => router.navigate('/settings'),
+    },
+  } as const;
+
+  if (!summaryQuery.isSuccess) return <QueryFallbackScreen {...header} query={summaryQuery} />;
+  const { shopCount, productCount, unitsOnHand, unitsAtShops, monthTotals, latestMovements } =
+    summaryQuery.data;
+  const isSetUp = (shopCount > 0 && productCount > 0) || latestMovements.length > 0;
+  return (
+    <Screen {...header}>
+      <ScrollContent endSpace={isSetUp ? FLOATING_BUTTON_CLEARANCE : 0}>
+        <MonthHero monthTotals={monthTotals} totalReceivable={receivableQuery.data} />
+        <StockTiles unitsOnHand={unitsOnHand} unitsAtShops={unitsAtShops} />
+        {isSetUp ? (
+          <LatestMovements movements={latestMovements} />
+        ) : (
+          <FirstSteps hasShop={shopCount > 0} hasProduct={productCount > 0} />
+        )}
+      </ScrollContent>
+      {isSetUp && (
+        <FloatingButton
+          label={t('movements.record')}
+          icon="add"
+          onPress={() => router.navigate('/movements/new')}
+        />
+      )}
+    </Screen>
+  );
+}

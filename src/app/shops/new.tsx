@@ -1,0 +1,5 @@
+import { ShopForm } from '@/components/shops/shop-form';
+
+export default function NewShopScreen() {
+  return <ShopForm />;
+}

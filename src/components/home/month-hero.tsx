@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Columns } from '@/components/ui/columns';
+import { FittedText } from '@/components/ui/fitted-text';
+import { HeroCard } from '@/components/ui/hero-card';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/context/appearance-context';
+import { useFormatter } from '@/context/settings-context';
+import type { MinorUnits } from '@/lib/model';
+import type { SalesTotals } from '@/lib/money';
+
+const NO_FIGURE = '—';
+
+interface HeroFigureProps {
+  label: string;
+  amount: MinorUnits | undefined;
+  isPrimary?: boolean;
+}
+
+function HeroFigure({ label, amount, isPrimary }: HeroFigureProps) {
+  const { colors } = useTheme();
+  const { formatMoney } = useFormatter();
+  const value = amount === undefined ? NO_FIGURE : formatMoney(amount);
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={!isPrimary && [styles.inset, { backgroundColor: colors.heroInset }]}
+    >
+      <Text variant="caption" color="onHero">
+        {label}
+      </Text>
+      <FittedText variant={isPrimary ? 'display' : 'subheading'} color="onHero">
+        {value}
+      </FittedText>
+    </View>
+  );
+}
+
+interface MonthHeroProps {
+  monthTotals: SalesTotals;
+  /** Undefined until it has loaded, which is after the month's totals. */
+  totalReceivable: MinorUnits | undefined;
+}
+
+export function MonthHero({ monthTotals, totalReceivable }: MonthHeroProps) {
+  const { t } = useTranslation();
+  return (
+    <HeroCard>
+      <HeroFigure label={t('home.salesThisMonth')} amount={monthTotals.revenue} isPrimary />
+      <Columns>
+        <HeroFigure label={t('home.profit')} amount={monthTotals.profit} />
+        <HeroFigure label={t('home.shopsOweYou')} amount={totalReceivable} />
+      </Columns>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+    gap: 2,
+  },
+});
