@@ -1,0 +1,77 @@
+import type { PreviewApp } from '../../browser/preview-app';
+import type { Scene } from '../scene';
+
+const SALE_FORM = '/movements/new?shopId=1&type=sale';
+
+async function tickProducts({ t, tap, page }: PreviewApp, count: number): Promise<void> {
+  await tap(t('movements.form.addProducts'));
+  for (let index = 0; index < count; index += 1) await page.getByRole('checkbox').nth(index).click();
+}
+
+async function addLines(app: PreviewApp, count: number, lastQuantity: string): Promise<void> {
+  await tickProducts(app, count);
+  await app.tap(app.t('movements.picker.add', { count }));
+  await app.page.locator('input[inputmode=numeric]:visible').last().fill(lastQuantity);
+}
+
+async function swipeFirstRow({ page }: PreviewApp): Promise<void> {
+  await page.mouse.move(330, 200);
+  await page.mouse.down();
+  await page.mouse.move(120, 200, { steps: 8 });
+  await page.mouse.up();
+}
+
+export default [
+  { name: 'movements', url: '/movements' },
+  { name: 'movements-empty', url: '/movements', data: 'empty' },
+  { name: 'movements-extreme', url: '/movements', data: 'extreme' },
+  { name: 'movements-swiped', url: '/movements', prepare: swipeFirstRow },
+  {
+    name: 'movements-product-filter',
+    url: '/movements',
+    prepare: (app) => app.tap(app.t('movements.filters.productId')),
+  },
+  {
+    name: 'movements-no-results',
+    url: '/movements',
+    async prepare({ t, chooseOption }) {
+      await chooseOption(t('movements.filters.type'), t('movements.types.adjust'));
+      await chooseOption(t('movements.filters.shopId'), 'Juniper & Co');
+      await chooseOption(t('movements.filters.dates'), t('common.period.custom'));
+    },
+  },
+  {
+    name: 'record-first-run',
+    url: '/movements/new',
+    data: 'empty',
+    prepare: (app) => app.tap(app.t('movements.save.restock')),
+  },
+  { name: 'record-type-picker', url: SALE_FORM, prepare: (app) => app.tap(app.t('movements.filters.type')) },
+  { name: 'record-date-picker', url: SALE_FORM, prepare: (app) => app.tap(app.t('common.date')) },
+  { name: 'record-product-picker', url: SALE_FORM, prepare: (app) => tickProducts(app, 2) },
+  { name: 'record-sale', url: SALE_FORM, prepare: (app) => addLines(app, 3, '99') },
+  { name: 'record-extreme', url: SALE_FORM, data: 'extreme', prepare: (app) => addLines(app, 2, '166665') },
+  {
+    name: 'record-adjust',
+    url: '/movements/new?type=adjust',
+    prepare: (app) => addLines(app, 2, '1.5').then(() => app.tap(app.t('movements.save.adjust'))),
+  },
+  {
+    name: 'record-missing-units',
+    url: '/movements/new?shopId=1&type=restock',
+    prepare: (app) => addLines(app, 2, '500').then(() => app.tap(app.t('movements.save.restock'))),
+  },
+  {
+    name: 'record-failed',
+    url: SALE_FORM,
+    modes: { sqlite: 'failWrites' },
+    prepare: (app) => addLines(app, 1, '1').then(() => app.tap(app.t('movements.save.sale'))),
+  },
+  {
+    name: 'record-saved',
+    url: SALE_FORM,
+    prepare: (app) => addLines(app, 1, '1').then(() => app.tap(app.t('movements.save.sale'))),
+  },
+  { name: 'movement-edit', url: '/movements/3', data: 'extreme' },
+  { name: 'movement-delete', url: '/movements/900', prepare: (app) => app.tap(app.t('common.delete')) },
+] satisfies Scene[];
