@@ -7,7 +7,8 @@ import type { Currency } from '@/lib/settings';
 
 const MAX_LINES = 30;
 const MAX_ROW_NUMBERS = 10;
-const SKIP_HINT = 'Correct these rows, or pass --skip-invalid to import the others.';
+const SKIP_HINT =
+  'Nothing was imported. Correct the rows below, or pass --skip-invalid to import the others.';
 
 export function describeEncodingChoices(encoding = 'UTF-8', choices: readonly EncodingChoice[]): string {
   const lines = choices.map(
@@ -64,8 +65,8 @@ export function describeQuestions(plan: ImportPlan, t: TFunction, currency: Curr
   const lines = plan.questions.flatMap((question) => describeQuestion(question, plan, t, currency));
   const hasSkippableRows = plan.questions.some(({ type }) => type === 'unmatched' || type === 'invalidRows');
   return [
+    ...(hasSkippableRows ? [SKIP_HINT] : []),
     ...lines.slice(0, MAX_LINES),
     ...(lines.length > MAX_LINES ? [`… and ${lines.length - MAX_LINES} more.`] : []),
-    ...(hasSkippableRows ? [SKIP_HINT] : []),
   ].join('\n');
 }

@@ -25,6 +25,8 @@ export default {
   notices: {
     shortenedName: 'Long names are shortened, and kept in full in the notes',
     negativeStock: 'Stock below zero is imported as 0',
+    noCommission: 'Shops with no commission in the file get 0%',
+    noCost: 'Products with no cost in the file get a cost of 0',
     defaultPrice: 'Rows with no amount use your price for this shop',
   },
   rowProblems: {
@@ -49,7 +51,8 @@ export default {
   },
   errors: {
     emptyFile: 'This file is empty.',
-    unsupportedFile: 'This is not a CSV, TSV or XLSX file. Save it as one of those and try again.',
+    unsupportedFile:
+      'This file holds data that is not text or a workbook. Save it as CSV, TSV or XLSX and try again.',
     legacyWorkbook:
       'This workbook has a password, or is in the old XLS format. Save it as XLSX or CSV with no password.',
     unreadableWorkbook: 'This is not an XLSX workbook, or it is damaged. Save it again as XLSX or CSV.',

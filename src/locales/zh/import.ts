@@ -25,6 +25,8 @@ export default {
   notices: {
     shortenedName: '过长的名称会缩短，全名保留在备注中',
     negativeStock: '负库存按 0 导入',
+    noCommission: '文件中没有抽成的店铺按 0% 导入',
+    noCost: '文件中没有成本的商品按成本 0 导入',
     defaultPrice: '没有金额的行使用你在该店的售价',
   },
   rowProblems: {
@@ -48,7 +50,7 @@ export default {
   },
   errors: {
     emptyFile: '这个文件是空的。',
-    unsupportedFile: '这不是 CSV、TSV 或 XLSX 文件。请另存为其中一种格式后重试。',
+    unsupportedFile: '此文件含有既非文本也非工作簿的数据。请另存为 CSV、TSV 或 XLSX 后重试。',
     legacyWorkbook: '此工作簿设有密码，或是旧的 XLS 格式。请另存为不带密码的 XLSX 或 CSV。',
     unreadableWorkbook: '这不是 XLSX 工作簿，或文件已损坏。请重新另存为 XLSX 或 CSV。',
     damagedText: '文件部分内容已损坏或使用了其他编码。请重新另存为 CSV UTF-8。',

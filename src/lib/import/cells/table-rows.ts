@@ -12,6 +12,8 @@ export interface TableRow {
   cells: readonly Cell[];
 }
 
+/** An empty cell, or a line drawn with punctuation. */
+const EMPTY_OR_RULE = /^[-=_*~`]*$/;
 const FIGURE_OR_SYMBOL = /\d|^[^a-z\u0E01-\u0E2E\u4E00-\u9FFF]*$/i;
 
 /** Joined exports and printed pages repeat the header row. */
@@ -45,7 +47,8 @@ export function createRowClassifier(
     if (rowNumber <= headerRowIndex || isRepeatedHeader(cells, headerKeys))
       return { rowNumber, reason: 'heading' };
     if (isTotalsRow(cells)) return { rowNumber, reason: 'totals' };
-    if (!mappedIndexes.some((index) => isFilledCell(cells[index]))) return { rowNumber, reason: 'noData' };
+    if (mappedIndexes.every((index) => EMPTY_OR_RULE.test(String(cells[index] ?? ''))))
+      return { rowNumber, reason: 'noData' };
     // An unquoted delimiter, as in 1,250, shifts every later cell into the wrong column.
     if (cells.length > shortestFullLength || cells.slice(headerKeys.length).some(isFilledCell)) {
       return { rowNumber, reason: 'invalid', problem: { code: 'extraCells', header: '', value: '' } };

@@ -82,6 +82,8 @@ export async function planProducts(context: PlanningContext): Promise<Partial<Pl
       openingOnHand: sumBy(stockLevels, (level) => Math.max(level, 0)),
     });
 
+    const matches = findProducts(values.sku, title, variant);
+    if (matches.length === 0 && values.costPrice === null) addNotice(context, 'noCost', row.rowNumber);
     if (name !== fullName) addNotice(context, 'shortenedName', row.rowNumber);
     if (stockLevels.some((level) => level < 0)) addNotice(context, 'negativeStock', row.rowNumber);
     return {
@@ -89,7 +91,7 @@ export async function planProducts(context: PlanningContext): Promise<Partial<Pl
       identityKey: values.sku === null ? `name:${toNameKey(fullName)}` : `sku:${toSearchKey(values.sku)}`,
       input,
       filledFields: listFilledFields(values),
-      matches: findProducts(values.sku, title, variant),
+      matches,
     };
   });
 

@@ -5,7 +5,7 @@ import type { PlannedChanges } from '../plan';
 import { type CatalogEntry, listFilledFields, planCatalogChanges } from './catalog-changes';
 import { createNameIndex } from './catalog-index';
 import { toNameKey } from './names';
-import { type PlanningContext, readRows } from './planning-context';
+import { addNotice, type PlanningContext, readRows } from './planning-context';
 
 export async function planShops(context: PlanningContext): Promise<Partial<PlannedChanges>> {
   const { reader } = context;
@@ -31,12 +31,15 @@ export async function planShops(context: PlanningContext): Promise<Partial<Plann
       archived: values.archived ?? false,
       salesSource: 'counts',
     });
+    const matches = findShops(name);
+    if (matches.length === 0 && values.commissionBasisPoints === null)
+      addNotice(context, 'noCommission', row.rowNumber);
     return {
       row,
       identityKey: `name:${toNameKey(name)}`,
       input,
       filledFields: listFilledFields(values),
-      matches: findShops(name),
+      matches,
     };
   });
 
