@@ -62,9 +62,9 @@ export async function insertReportedSales(
 ): Promise<void> {
   let insertedCount = 0;
   for (const chunk of splitIntoChunks(reportedSales, ROWS_PER_INSERT)) {
-    const rows = chunk.map(({ movement, ...sale }) => ({
+    const rows = chunk.map((sale) => ({
       batch_id: batchId,
-      movement_id: 'id' in movement ? movement.id : (movementIds[movement.index] as Id),
+      movement_id: 'id' in sale.movement ? sale.movement.id : (movementIds[sale.movement.index] as Id),
       parent_id: sale.parentId,
       type: sale.type,
       shop_id: shopId,

@@ -1,5 +1,4 @@
-import { splitIntoChunks } from '../../collections';
-import { type ProgressCallback, scaleProgress } from '../../progress';
+import type { ProgressCallback } from '../../progress';
 import type { ImportKind } from '../answers';
 import { resolveCellFormat } from '../cells/cell-format';
 import { createRowReader } from '../cells/row-reader';
@@ -14,7 +13,8 @@ import { planOpeningStock } from './plan-opening-stock';
 import { planProducts } from './plan-products';
 import { planSales } from './plan-sales';
 import { planShops } from './plan-shops';
-import { type PlanningContext, ROWS_PER_PROGRESS_STEP } from './planning-context';
+import type { PlanningContext } from './planning-context';
+import { forEachInChunks, splitPlanningProgress } from './planning-progress';
 
 const PLANNERS: Record<ImportKind, (context: PlanningContext) => Promise<Partial<PlannedChanges>>> = {
   shops: planShops,
@@ -23,8 +23,6 @@ const PLANNERS: Record<ImportKind, (context: PlanningContext) => Promise<Partial
   movements: planMovements,
   sales: planSales,
 };
-
-const CLASSIFICATION_PROGRESS_SHARE = 0.2;
 
 const NO_CHANGES: PlannedChanges = {
   readyRowCount: 0,
@@ -63,7 +61,7 @@ async function separateDataRows(
   sheetRows: readonly Cell[][],
   layout: TableLayout,
   { products }: StoredRecords,
-  onProgress?: ProgressCallback,
+  onProgress: ProgressCallback,
 ) {
   const classifyRow = createRowClassifier(
     sheetRows,
@@ -72,18 +70,13 @@ async function separateDataRows(
   );
   const rows: TableRow[] = [];
   const skippedRows: SkippedRow[] = [];
-  let rowNumber = 0;
-  for (const chunk of splitIntoChunks(sheetRows, ROWS_PER_PROGRESS_STEP)) {
-    for (const cells of chunk) {
-      rowNumber += 1;
-      if (rowNumber === layout.headerRowIndex + 1 || !cells.some(isFilledCell)) continue;
-      const row = { rowNumber, cells };
-      const skippedRow = classifyRow(row);
-      if (skippedRow) skippedRows.push(skippedRow);
-      else rows.push(row);
-    }
-    await onProgress?.(rowNumber / sheetRows.length);
-  }
+  await forEachInChunks(sheetRows, onProgress, (cells, index) => {
+    if (index === layout.headerRowIndex || !cells.some(isFilledCell)) return;
+    const row = { rowNumber: index + 1, cells };
+    const skippedRow = classifyRow(row);
+    if (skippedRow) skippedRows.push(skippedRow);
+    else rows.push(row);
+  });
   return { rows, skippedRows };
 }
 
@@ -107,15 +100,11 @@ export async function buildImportPlan(
 ): Promise<ImportPlan> {
   const { kind, file, answers } = request;
   const { currencyDecimals, today } = records;
+  const progress = splitPlanningProgress(onProgress);
   const layout = detectLayout(kind, file, answers, records.profile);
   const unresolvedFields = listUnresolvedFields(request, layout);
   const sheetRows = unresolvedFields.length > 0 ? [] : (file.sheets[layout.sheetIndex]?.rows ?? []);
-  const { rows, skippedRows } = await separateDataRows(
-    sheetRows,
-    layout,
-    records,
-    scaleProgress(onProgress, 0, CLASSIFICATION_PROGRESS_SHARE),
-  );
+  const { rows, skippedRows } = await separateDataRows(sheetRows, layout, records, progress.classifyRows);
 
   const format = resolveCellFormat({ rows, layout, answers, currencyDecimals });
   const { cellFormat } = format;
@@ -126,7 +115,7 @@ export async function buildImportPlan(
     cellFormat,
     rows,
     reader: createRowReader({ ...format, layout, currencyDecimals, today }),
-    onProgress: scaleProgress(onProgress, CLASSIFICATION_PROGRESS_SHARE, 1),
+    progress,
     questions: [
       ...unresolvedFields.map((field) => ({ type: 'column', field }) as const),
       ...format.questions,

@@ -7,6 +7,7 @@ import type { PlannedChanges } from '../plan';
 import type { StoredMovement } from '../stored-records';
 import { splitLineTotal } from './amounts';
 import { type PlanningContext, readRows, skipRow } from './planning-context';
+import { forEachInChunks } from './planning-progress';
 import { compareByDate, fillPriceSnapshots } from './price-snapshots';
 import { createRecordMatcher, type RecordMatcher } from './record-matcher';
 import { projectStock, type RowUnits } from './stock-projection';
@@ -64,7 +65,13 @@ function serializeMovementKey({
 }
 
 /** Each stored movement makes one row a duplicate, so identical rows beyond those all count. */
-function findDuplicates(entries: readonly HistoryEntry[], storedMovements: readonly StoredMovement[]) {
+async function findDuplicates(
+  { progress }: PlanningContext,
+  entries: readonly HistoryEntry[],
+  storedMovements: readonly StoredMovement[],
+) {
+  const duplicates = new Set<HistoryEntry>();
+  if (storedMovements.length === 0) return duplicates;
   const unclaimedByKey = groupBy(storedMovements, serializeMovementKey);
 
   function claimStoredMovements({ movements }: HistoryEntry): boolean {
@@ -85,7 +92,10 @@ function findDuplicates(entries: readonly HistoryEntry[], storedMovements: reado
   // A row with no price matches any price, so it chooses last.
   const hasPrice = (entry: HistoryEntry) => entry.movements[0]?.unitPrice !== null;
   const orderedEntries = [...entries.filter(hasPrice), ...entries.filter((entry) => !hasPrice(entry))];
-  return new Set(storedMovements.length === 0 ? [] : orderedEntries.filter(claimStoredMovements));
+  await forEachInChunks(orderedEntries, progress.findDuplicates, (entry) => {
+    if (claimStoredMovements(entry)) duplicates.add(entry);
+  });
+  return duplicates;
 }
 
 export async function planMovements(context: PlanningContext): Promise<Partial<PlannedChanges>> {
@@ -95,16 +105,14 @@ export async function planMovements(context: PlanningContext): Promise<Partial<P
   const [from, to] = [entries[0]?.date, entries.at(-1)?.date];
   if (from === undefined || to === undefined) return {};
 
-  const duplicates = findDuplicates(entries, await records.listMovements({ from, to }));
+  const duplicates = await findDuplicates(context, entries, await records.listMovements({ from, to }));
   for (const { row } of duplicates) skipRow(context, row, 'duplicate');
-  await context.onProgress?.(1);
   const newEntries = entries.filter((entry) => !duplicates.has(entry));
   const { acceptedEntries, missingStock, coveringMovements } = await projectStock(context, newEntries);
-  await context.onProgress?.(1);
   const movements = [...coveringMovements, ...acceptedEntries.flatMap((entry) => entry.movements)];
   return {
     readyRowCount: acceptedEntries.length,
     missingStock,
-    movements: await fillPriceSnapshots(records, movements),
+    movements: await fillPriceSnapshots(context, movements),
   };
 }

@@ -37,5 +37,5 @@ export async function planOpeningStock(context: PlanningContext): Promise<Partia
     { ...delivery, type: 'adjust' as const, shopId: null },
     delivery,
   ]);
-  return { readyRowCount: deliveries.length, movements: await fillPriceSnapshots(records, movements) };
+  return { readyRowCount: deliveries.length, movements: await fillPriceSnapshots(context, movements) };
 }

@@ -10,22 +10,22 @@ import { HEADER_SEARCH_ROWS } from '../limits';
 import type { PlannedChanges, ReportedSale, SalesComparison } from '../plan';
 import { createPayoutConverter, prorateLineTotal, splitLineTotal } from './amounts';
 import { addNotice, type PlanningContext, skipRow } from './planning-context';
+import { forEachInChunks, mapInChunks } from './planning-progress';
 import { compareByDate, fillPriceSnapshots } from './price-snapshots';
-import { describeReportedRow, reconcileSales, type ReconciledRow } from './reconcile-sales';
+import { createLink, createReconciler, type Reconciliation } from './reconcile-sales';
 import { resolveReportPeriod } from './report-period';
 import { readReportRows, type ReportRow } from './report-rows';
 import { projectStock, type RowUnits, UNIT_EFFECTS } from './stock-projection';
 
 /** Its `quantity` is the row's new units. */
-type SalesEntry = ReconciledRow & RowUnits;
+interface SalesEntry extends RowUnits, Omit<Reconciliation, 'newUnits'> {
+  reportRow: ReportRow;
+}
 
 /** The order does not depend on the file's, so neither does the choice of rows that count as recorded. */
 function compareReportRows(first: ReportRow, second: ReportRow): number {
   return (
-    compareByDate(
-      { type: first.type, date: first.date ?? '' },
-      { type: second.type, date: second.date ?? '' },
-    ) ||
+    compareByDate(first, second) ||
     Number(first.productId) - Number(second.productId) ||
     first.quantity - second.quantity ||
     (first.amount ?? -1) - (second.amount ?? -1)
@@ -41,7 +41,7 @@ function askAboutAmounts({ layout, rows, answers, questions }: PlanningContext):
 }
 
 /** Builds the new units' movements and their links. A link's index counts from `firstIndex`. */
-function buildMovements(
+async function buildMovements(
   context: PlanningContext,
   shop: Shop,
   entries: readonly SalesEntry[],
@@ -49,44 +49,41 @@ function buildMovements(
   firstIndex: number,
 ) {
   const isPayout = context.cellFormat.amountType === 'payout';
+  // A refund otherwise takes its sale's commission, which may not be the rate that its payout is read at.
+  const commissionBasisPoints = isPayout ? shop.commissionBasisPoints : null;
   const convertPayout = createPayoutConverter(shop.commissionBasisPoints);
   const movements: MovementInput[] = [];
   const links: ReportedSale[] = [];
 
-  for (const { reportRow, type, shopId, productId, date, quantity } of entries) {
-    let parts: Pick<MovementInput, 'quantity' | 'unitPrice' | 'commissionBasisPoints'>[] = [{ quantity }];
+  await forEachInChunks(entries, context.progress.buildMovements, (entry) => {
+    const { reportRow, type, shopId, productId, date } = entry;
+    let parts: Pick<MovementInput, 'quantity' | 'unitPrice'>[] = [{ quantity: entry.quantity }];
     if (reportRow.amount !== null) {
-      const amount = prorateLineTotal(reportRow.amount, quantity, reportRow.quantity);
+      const amount = prorateLineTotal(reportRow.amount, entry.quantity, reportRow.quantity);
       const revenue = isPayout ? Math.abs(convertPayout(UNIT_EFFECTS[type].unitsSold * amount)) : amount;
-      const commissionBasisPoints = isPayout ? shop.commissionBasisPoints : null;
-      parts = splitLineTotal(revenue, quantity).map((part) => ({ ...part, commissionBasisPoints }));
+      parts = splitLineTotal(revenue, entry.quantity);
     } else if (isMapped(context.layout.mapping, 'amount')) {
       addNotice(context, 'defaultPrice', reportRow.row.rowNumber);
     }
 
-    for (const part of parts) {
+    for (const { quantity, unitPrice } of parts) {
       const movement = { index: firstIndex + movements.length };
-      links.push({
-        ...describeReportedRow(reportRow, period),
-        movement,
-        parentId: null,
-        unitCount: part.quantity,
-      });
-      movements.push({ type, shopId, productId, date, ...part });
+      links.push(createLink(reportRow, period, { movement, parentId: null, unitCount: quantity }));
+      movements.push({ type, shopId, productId, date, quantity, unitPrice, commissionBasisPoints });
     }
-  }
+  });
   return { movements, links };
 }
 
 function compareByProduct({ records }: PlanningContext, entries: readonly SalesEntry[]): SalesComparison[] {
-  const comparedEntries = entries.filter((entry) => entry.recordedUnits + entry.newUnits > 0);
+  const comparedEntries = entries.filter((entry) => entry.recordedUnits + entry.quantity > 0);
   const entriesByProduct = groupBy(comparedEntries, (entry) => entry.productId);
   return records.products.flatMap(({ id: productId, name: productName }) => {
     const productEntries = entriesByProduct.get(productId);
     if (!productEntries) return [];
-    const sumNetUnits = (field: 'recordedUnits' | 'newUnits') =>
+    const sumNetUnits = (field: 'recordedUnits' | 'quantity') =>
       sumBy(productEntries, (entry) => UNIT_EFFECTS[entry.type].unitsSold * entry[field]);
-    const [recordedUnits, addedUnits] = [sumNetUnits('recordedUnits'), sumNetUnits('newUnits')];
+    const [recordedUnits, addedUnits] = [sumNetUnits('recordedUnits'), sumNetUnits('quantity')];
     return [{ productId, productName, reportedUnits: recordedUnits + addedUnits, recordedUnits, addedUnits }];
   });
 }
@@ -103,36 +100,34 @@ export async function planSales(context: PlanningContext): Promise<Partial<Plann
 
   const reportRows = (await readReportRows(context, shop)).sort(compareReportRows);
   const recordedSales = await records.getRecordedSales(shop.id, period);
-  const reconciledRows = reconcileSales(
+  const reconcileRow = createReconciler(
     reportRows,
     recordedSales,
     period,
     answers.ignoreRecordedSales === true,
   );
-  await context.onProgress?.(1);
-  const entries = reconciledRows.map((reconciled): SalesEntry => {
-    const { row, type, productId, date } = reconciled.reportRow;
-    return {
-      ...reconciled,
-      row,
-      type,
-      productId,
-      shopId: shop.id,
-      quantity: reconciled.newUnits,
-      date: date ?? period.to,
-    };
+  const entries = await mapInChunks(reportRows, context.progress.findDuplicates, (reportRow): SalesEntry => {
+    const { row, type, productId } = reportRow;
+    const { recordedUnits, newUnits: quantity, links } = reconcileRow(reportRow);
+    const date = reportRow.date ?? period.to;
+    return { reportRow, row, type, productId, shopId: shop.id, date, quantity, recordedUnits, links };
   });
 
   const { acceptedEntries, missingStock, coveringMovements } = await projectStock(context, entries);
-  await context.onProgress?.(1);
-  for (const { row, newUnits, recordedUnits } of acceptedEntries) {
-    if (newUnits === 0) skipRow(context, row, recordedUnits === 0 ? 'duplicate' : 'alreadyRecorded');
+  for (const { row, quantity, recordedUnits } of acceptedEntries) {
+    if (quantity === 0) skipRow(context, row, recordedUnits === 0 ? 'duplicate' : 'alreadyRecorded');
   }
-  const newEntries = acceptedEntries.filter((entry) => entry.newUnits > 0);
-  const { movements, links } = buildMovements(context, shop, newEntries, period, coveringMovements.length);
+  const newEntries = acceptedEntries.filter((entry) => entry.quantity > 0);
+  const { movements, links } = await buildMovements(
+    context,
+    shop,
+    newEntries,
+    period,
+    coveringMovements.length,
+  );
   return {
     readyRowCount: newEntries.length,
-    movements: await fillPriceSnapshots(records, [...coveringMovements, ...movements]),
+    movements: await fillPriceSnapshots(context, [...coveringMovements, ...movements]),
     reportedSales: [...acceptedEntries.flatMap((entry) => entry.links), ...links],
     comparison: compareByProduct(context, acceptedEntries),
     missingStock,

@@ -1,6 +1,4 @@
-import { splitIntoChunks } from '../../collections';
 import { ValidationError } from '../../errors';
-import type { ProgressCallback } from '../../progress';
 import { InvalidRowError, type RowReader } from '../cells/row-reader';
 import type { TableRow } from '../cells/table-rows';
 import { type Field, FIELDS_BY_KIND } from '../columns/fields';
@@ -15,8 +13,7 @@ import type {
   UnmatchedItem,
 } from '../plan';
 import type { StoredRecords } from '../stored-records';
-
-export const ROWS_PER_PROGRESS_STEP = 2000;
+import { forEachInChunks, type PlanningProgress } from './planning-progress';
 
 /** The input of every kind's planner, and the lists to which it appends. */
 export interface PlanningContext extends ImportRequest {
@@ -25,7 +22,7 @@ export interface PlanningContext extends ImportRequest {
   cellFormat: CellFormat;
   rows: readonly TableRow[];
   reader: RowReader;
-  onProgress?: ProgressCallback;
+  progress: PlanningProgress;
   questions: ImportQuestion[];
   skippedRows: SkippedRow[];
   unmatchedItems: UnmatchedItem[];
@@ -79,18 +76,13 @@ export async function readRows<Entry>(
   readRow: (row: TableRow) => Entry | null,
 ): Promise<Entry[]> {
   const entries: Entry[] = [];
-  let readRowCount = 0;
-  for (const chunk of splitIntoChunks(context.rows, ROWS_PER_PROGRESS_STEP)) {
-    for (const row of chunk) {
-      try {
-        const entry = readRow(row);
-        if (entry !== null) entries.push(entry);
-      } catch (error) {
-        rejectRow(context, row, toInvalidRowError(context, row, error));
-      }
+  await forEachInChunks(context.rows, context.progress.readRows, (row) => {
+    try {
+      const entry = readRow(row);
+      if (entry !== null) entries.push(entry);
+    } catch (error) {
+      rejectRow(context, row, toInvalidRowError(context, row, error));
     }
-    readRowCount += chunk.length;
-    await context.onProgress?.(readRowCount / context.rows.length);
-  }
+  });
   return entries;
 }

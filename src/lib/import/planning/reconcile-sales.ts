@@ -4,9 +4,8 @@ import type { ReportedSale } from '../plan';
 import type { RecordedSales, RecordedUnits, ReportedUnits } from '../stored-records';
 import type { ReportRow } from './report-rows';
 
-/** A report's row, with its units divided into duplicates, units already recorded, and new units. */
-export interface ReconciledRow {
-  reportRow: ReportRow;
+/** A row's units that are neither recorded nor new are duplicates. */
+export interface Reconciliation {
   recordedUnits: number;
   newUnits: number;
   /** Links the recorded units to their movements, so that no later report claims them for other sales. */
@@ -36,12 +35,23 @@ function serializeRowKey(
   return `${serializeProductKey(row)}:${date}:${quantity}:${amount}`;
 }
 
-/** Returns the fields that every link of `row` shares. */
-export function describeReportedRow(row: ReportRow, period: DateRange) {
-  const { type, productId, date, quantity, amount } = row;
-  return date === null
-    ? { type, productId, period, rowQuantity: null, rowAmount: null }
-    : { type, productId, period: { from: date, to: date }, rowQuantity: quantity, rowAmount: amount };
+/** `period` is the report's. A dated row narrows it to its own day. */
+export function createLink(
+  row: ReportRow,
+  period: DateRange,
+  { movement, parentId, unitCount }: Pick<ReportedSale, 'movement' | 'parentId' | 'unitCount'>,
+): ReportedSale {
+  const { type, productId, date } = row;
+  return {
+    movement,
+    parentId,
+    type,
+    productId,
+    period: date === null ? period : { from: date, to: date },
+    rowQuantity: date === null ? null : row.quantity,
+    rowAmount: date === null ? null : row.amount,
+    unitCount,
+  };
 }
 
 /** Returns a function that claims, and counts, a dated row's units that were imported with an equal row. */
@@ -76,8 +86,7 @@ function groupCandidates({ reported, unreported }: RecordedSales, period: DateRa
 }
 
 function claimUnits(row: ReportRow, maxUnits: number, candidates: readonly Candidate[], period: DateRange) {
-  const description = describeReportedRow(row, period);
-  const { from, to } = description.period;
+  const [from, to] = [row.date ?? period.from, row.date ?? period.to];
   const links: ReportedSale[] = [];
   let recordedUnits = 0;
 
@@ -95,13 +104,8 @@ function claimUnits(row: ReportRow, maxUnits: number, candidates: readonly Candi
       from: parent.from > from ? parent.from : from,
       to: parent.to < to ? parent.to : to,
     };
-    links.push({
-      ...description,
-      period: overlap ?? description.period,
-      movement: { id: candidate.movementId },
-      parentId: parent?.id ?? null,
-      unitCount,
-    });
+    const movement = { id: candidate.movementId };
+    links.push(createLink(row, overlap ?? period, { movement, parentId: parent?.id ?? null, unitCount }));
   }
   return { recordedUnits, links };
 }
@@ -122,16 +126,16 @@ function cancelRefundedUnits(
 }
 
 /**
- * Finds the units of a report that are not in the books yet. A dated row that equals an imported one is a
- * duplicate. The other rows are compared, in units per product, with the recorded sales, unless
- * `ignoreRecordedSales` is set.
+ * Returns a function that finds the units of each of `rows`, in order, that are not in the books yet. A
+ * dated row that equals an imported one is a duplicate. The other rows are compared, in units per
+ * product, with the recorded sales, unless `ignoreRecordedSales` is set.
  */
-export function reconcileSales(
+export function createReconciler(
   rows: readonly ReportRow[],
   recordedSales: RecordedSales,
   period: DateRange,
   ignoreRecordedSales: boolean,
-): ReconciledRow[] {
+): (row: ReportRow) => Reconciliation {
   const isDated = rows.some((row) => row.date !== null);
   const countDuplicateUnits = createDuplicateCounter(isDated ? recordedSales.reported : []);
   const candidatesByKey = groupCandidates(
@@ -141,11 +145,11 @@ export function reconcileSales(
   );
   if (!isDated) cancelRefundedUnits(candidatesByKey, rows, period);
 
-  return rows.map((reportRow) => {
-    const openUnits = reportRow.quantity - countDuplicateUnits(reportRow);
-    const candidates = candidatesByKey.get(serializeProductKey(reportRow)) ?? [];
-    const { recordedUnits, links } = claimUnits(reportRow, openUnits, candidates, period);
+  return (row) => {
+    const openUnits = row.quantity - countDuplicateUnits(row);
+    const candidates = candidatesByKey.get(serializeProductKey(row)) ?? [];
+    const { recordedUnits, links } = claimUnits(row, openUnits, candidates, period);
     while (candidates[0] && candidates[0].availableUnits <= 0) candidates.shift();
-    return { reportRow, recordedUnits, newUnits: openUnits - recordedUnits, links };
-  });
+    return { recordedUnits, newUnits: openUnits - recordedUnits, links };
+  };
 }

@@ -12,6 +12,7 @@ import type { TableRow } from '../cells/table-rows';
 import type { MissingStock } from '../plan';
 import type { StoredStockLevel } from '../stored-records';
 import { type PlanningContext, rejectRow } from './planning-context';
+import { forEachInChunks } from './planning-progress';
 
 /**
  * The `movement_effects` view for one unit, which a preview needs for rows that are not stored yet. A test
@@ -42,14 +43,10 @@ function createProjection(storedLevels: readonly StoredStockLevel[]) {
 
   function getLevel({ shopId, productId }: StockKey, date: IsoDate): ProjectedLevel {
     const key = serializeStockKey({ shopId, productId });
-    const level = levels.get(key) ?? {
-      shopId,
-      productId,
-      quantity: 0,
-      unitsSold: 0,
-      ...storedByKey.get(key),
-      firstDate: date,
-    };
+    const knownLevel = levels.get(key);
+    if (knownLevel) return knownLevel;
+    const { quantity = 0, unitsSold = 0 } = storedByKey.get(key) ?? {};
+    const level = { shopId, productId, quantity, unitsSold, firstDate: date };
     levels.set(key, level);
     return level;
   }
@@ -95,7 +92,7 @@ export async function projectStock<Entry extends RowUnits>(
 ) {
   const { records, reader, answers } = context;
   const { getLevel, addUnits, listNegativeLevels } = createProjection(await records.listStockLevels(entries));
-  entries.forEach(addUnits);
+  await forEachInChunks(entries, context.progress.projectStock, addUnits);
 
   const rejectedEntries = new Set<Entry>();
   for (const entry of entries.toReversed()) {
