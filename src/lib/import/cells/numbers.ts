@@ -78,8 +78,8 @@ function classifyCell(cell: string, options: EvidenceOptions): DecimalSeparator 
     return fitsPoint ? '.' : ',';
   }
   if (options.hasThreeDecimals || options.kind === 'percent') return loneSeparator;
-  // `4.995` is always asked about: it may be an unrounded price, and is then a thousand times smaller.
-  if (loneSeparator === '.') return 'either';
+  // With fewer decimals, `4.995` may still be an unrounded price, which is a thousand times smaller.
+  if (loneSeparator === '.') return options.decimals === 3 ? '.' : 'either';
   const isGrouped =
     DECIMAL_POINT_CURRENCY.test(cell) || !parseScaledDecimal(digits, options.decimals, ',').ok;
   return isGrouped ? '.' : 'either';
