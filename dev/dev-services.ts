@@ -43,7 +43,11 @@ function createBrowserEnvironment(): DevEnvironment {
   const { services, billing, fakes: phoneFakes } = createPhoneEnvironment(() => location.reload());
   const connectivity = createFakeConnectivity();
   const files = createBrowserFiles();
-  const sqlite = createFaultySqlite(services.sqlite);
+  const sqlite = createFaultySqlite({
+    ...services.sqlite,
+    // The browser has no files to set aside, so it restores into the one database.
+    replaceDatabase: async (populate) => populate(await services.sqlite.openDriver()),
+  });
   const fakes: SwitchableFake[] = [
     ...phoneFakes,
     { name: 'connectivity', modes: FAKE_CONNECTIVITY_MODES, fake: connectivity },

@@ -30,10 +30,13 @@ export function createFaultySqlite(sqlite: SqliteService): FaultySqlite {
   }
 
   return {
-    ...sqlite,
     async openDriver() {
       if (mode === 'failOpen') throw new Error('database disk image is malformed');
       return wrapDriver(await sqlite.openDriver());
+    },
+    async replaceDatabase(populate) {
+      await sqlite.replaceDatabase((driver) => populate(wrapDriver(driver)));
+      mode = 'normal';
     },
     getMode: () => mode,
     setMode(nextMode) {

@@ -76,3 +76,9 @@ export function selectLabelPoints(points: readonly RevenuePoint[]): RevenuePoint
   const indexes = [0, Math.round(lastIndex / 2), lastIndex];
   return points.filter((_, index) => indexes.includes(index));
 }
+
+/** Returns the earliest point with the highest revenue, unless no point has any. */
+export function findPeakPoint(points: readonly RevenuePoint[]): RevenuePoint | undefined {
+  const highest = Math.max(...points.map((point) => point.revenue));
+  return highest > 0 ? points.find((point) => point.revenue === highest) : undefined;
+}

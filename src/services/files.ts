@@ -31,14 +31,15 @@ export interface FileService {
   getPreRestoreBackup(): Promise<InputFile | null>;
   /** Deletes shared and picked files. Call it at launch: a recipient may read after `shareFile` resolves. */
   deleteCachedFiles(): Promise<void>;
-  /** Deletes the cached files and the pre-restore backup. */
+  /** Deletes the cached files, the pre-restore backup and any database that was set aside. */
   deleteAllFiles(): Promise<void>;
 }
 
 const EXPORT_DIRECTORY = 'exports';
 /** Where expo-document-picker copies a picked file. */
 const PICKER_DIRECTORY = 'DocumentPicker';
-const PRE_RESTORE_DIRECTORY = 'pre-restore';
+/** Holds the pre-restore backup and any database that was set aside. */
+export const RECOVERY_DIRECTORY = 'recovery';
 
 function rethrowAs(reason: FileError['reason']) {
   return (cause: unknown): never => {
@@ -68,8 +69,8 @@ function deleteDirectory(directory: Directory): void {
 }
 
 export function createFileService(): FileService {
-  const getStagedBackupFile = () => new File(Paths.document, PRE_RESTORE_DIRECTORY, 'staged.zip');
-  const getBackupFile = () => new File(Paths.document, PRE_RESTORE_DIRECTORY, 'backup.zip');
+  const getStagedBackupFile = () => new File(Paths.document, RECOVERY_DIRECTORY, 'staged.zip');
+  const getBackupFile = () => new File(Paths.document, RECOVERY_DIRECTORY, 'backup.zip');
 
   async function deleteCachedFiles() {
     deleteDirectory(new Directory(Paths.cache, EXPORT_DIRECTORY));
@@ -105,7 +106,7 @@ export function createFileService(): FileService {
 
     async deleteAllFiles() {
       await deleteCachedFiles();
-      deleteDirectory(new Directory(Paths.document, PRE_RESTORE_DIRECTORY));
+      deleteDirectory(new Directory(Paths.document, RECOVERY_DIRECTORY));
     },
   };
 }

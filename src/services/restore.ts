@@ -3,11 +3,13 @@ import { restoreBackup } from '@/db/backup/restore-backup';
 import { countRows, hasRecords } from '@/db/backup/table-info';
 import { writePreRestoreBackup } from '@/db/backup/write-backup';
 import type { Database } from '@/db/connection';
+import { openDatabase } from '@/db/open-database';
 import { assertBackupSize } from '@/lib/backup/archive';
 import type { IsoTimestamp } from '@/lib/model';
 import { type ProgressCallback, scaleProgress } from '@/lib/progress';
 
 import type { FileService, InputFile } from './files';
+import type { SqliteService } from './sqlite';
 
 /** The share of the whole operation's time that the pre-restore backup takes. */
 const BACKUP_PROGRESS_SHARE = 0.3;
@@ -38,4 +40,16 @@ export async function restoreWithPreRestoreBackup(
   );
   await restoreBackup(database, backup, scaleProgress(onProgress, BACKUP_PROGRESS_SHARE, 1));
   await files.commitPreRestoreBackup();
+}
+
+/** For a database that cannot be opened. It is set aside only after the whole backup has been restored. */
+export function restoreIntoNewDatabase(
+  backup: VerifiedBackup,
+  sqlite: SqliteService,
+  onProgress: ProgressCallback,
+): Promise<void> {
+  return sqlite.replaceDatabase(async (driver) => {
+    const database = await openDatabase(driver, backup.settings);
+    await restoreBackup(database, backup, onProgress).finally(() => database.close());
+  });
 }

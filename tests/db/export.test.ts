@@ -4,8 +4,8 @@ import { createPayment } from '@/db/repos/payments';
 import { updateSettings } from '@/db/repos/settings';
 import { sumBy } from '@/lib/collections';
 import { ALL_TIME } from '@/lib/dates';
-import { createExportFileName, EXPORT_DATA_SETS } from '@/lib/export/data-sets';
-import { collectBytes } from '@/lib/files';
+import { EXPORT_DATA_SETS, getExportNameParts } from '@/lib/export/data-sets';
+import { collectBytes, createFileName } from '@/lib/files';
 import { createI18n } from '@/lib/i18n';
 
 import { parseCsv } from '../support/export-files';
@@ -246,5 +246,5 @@ test.each([
   ['movements', ALL_TIME, 'Tallyshelf_Movements_2027-01-28.csv'],
   ['stock', DECEMBER, 'Tallyshelf_Stock-snapshot_2026-12-31.csv'],
 ])('names the %s file for %j', (dataSet, range, expectedName) => {
-  expect(createExportFileName(dataSet, range, TODAY, t)).toBe(expectedName);
+  expect(createFileName(getExportNameParts(dataSet, range, TODAY, t), 'csv')).toBe(expectedName);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { StartupRestore } from '@/components/backup/startup-restore';
 import { Button } from '@/components/ui/button';
 import { useAppearance } from '@/context/appearance-context';
 import { getRegionCurrency } from '@/lib/device-locale';
@@ -12,7 +13,9 @@ export function StartupError({ error, onRetry }: { error: unknown; onRetry(): vo
   const currency = getRegionCurrency(useAppearance().deviceLocale);
   return (
     <FailureScreen title={t('startup.openFailed')} message={translateError(error, t, currency)}>
-      <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+      <StartupRestore onRestored={onRetry}>
+        <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+      </StartupRestore>
     </FailureScreen>
   );
 }

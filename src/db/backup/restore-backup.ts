@@ -24,9 +24,8 @@ const SELECT_PRODUCT_WITH_INVALID_STOCK = `
   LIMIT 1`;
 
 /** Restoring an empty backup over records would only erase them. */
-export function assertRestorable(backup: VerifiedBackup, currentRowCounts: RowCounts): void {
-  if (hasRecords(currentRowCounts) && !hasRecords(getBackupRowCounts(backup)))
-    throw new BackupError('emptyBackup');
+export function isRestorable(backup: VerifiedBackup, currentRowCounts: RowCounts): boolean {
+  return hasRecords(getBackupRowCounts(backup)) || !hasRecords(currentRowCounts);
 }
 
 /** Blames a constraint failure on `file`. Any other error, such as a full disk, is not the file's fault. */
@@ -87,7 +86,7 @@ export function restoreBackup(
   const reportIndexProgress = scaleProgress(onProgress, INSERT_PROGRESS_SHARE, 1);
 
   return database.transaction(async (transaction) => {
-    assertRestorable(backup, await countRows(transaction));
+    if (!isRestorable(backup, await countRows(transaction))) throw new BackupError('emptyBackup');
     const indexStatements = await dropMovementIndexes(transaction);
     await transaction.execute(
       RECORD_TABLES.toReversed()

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import { ALL_TIME } from '../dates';
-import { createFileName } from '../files';
 import type { DateRange, IsoDate } from '../model';
 
 export const EXPORT_DATA_SETS = ['shops', 'products', 'movements', 'stock', 'report', 'payments'] as const;
@@ -23,15 +22,12 @@ function describeRange(dataSet: ExportDataSet, range: DateRange, today: IsoDate)
   return rangeUsage === 'lastDay' ? [range.to] : [range.from, range.to];
 }
 
-/** Returns a name that says what the file holds and for which dates, or on which day it was made. */
-export function createExportFileName(
+/** Returns what the file holds and for which dates, or on which day it was made. */
+export function getExportNameParts(
   dataSet: ExportDataSet,
   range: DateRange,
   today: IsoDate,
   t: TFunction,
-): string {
-  return createFileName(
-    [t(`export.dataSets.${dataSet}.title`), ...describeRange(dataSet, range, today)],
-    'csv',
-  );
+): string[] {
+  return [t(`export.dataSets.${dataSet}.title`), ...describeRange(dataSet, range, today)];
 }

@@ -1,4 +1,56 @@
 export default {
+  title: 'Data and backup',
+  subtitle: 'Back up, restore, import and export',
+  fileName: 'Backup',
+  restored: 'Records restored',
+  create: {
+    title: 'Back up',
+    description:
+      'Save all your records in one file, and keep it away from this phone: in your cloud drive or your email.',
+    action: 'Back up now',
+    writing: 'Making the backup…',
+    lastBackup: 'Last backup: {{date}}',
+    noBackup: 'No backup yet',
+    status: {
+      empty: 'There are no records to back up',
+      current: 'Nothing has changed since',
+      changed: 'Your records have changed since',
+      never: 'Your records are only on this phone',
+    },
+  },
+  restore: {
+    title: 'Restore',
+    description:
+      'Move to a new phone, or go back to an earlier backup. You see what the file holds before anything changes.',
+    choose: 'Choose a backup file',
+    checking: 'Checking the file…',
+    restoring: 'Restoring…',
+  },
+  preRestore: {
+    action: 'Put the safety copy back',
+    description: 'Your records as they were before the last restore',
+  },
+  preview: {
+    title: 'Check the backup',
+    createdAt: 'Made {{date}} at {{time}}',
+    onPhone: 'This phone',
+    inBackup: 'Backup',
+    currency: 'Currency',
+    warning:
+      'This replaces everything on this phone. A safety copy is kept, so you can put your current records back.',
+    replace: 'Replace my records',
+    restore: 'Restore these records',
+  },
+  startup: {
+    action: 'Restore a backup',
+    warning:
+      'Tallyshelf will use this backup from now on. The records that could not be opened are set aside on this phone, not deleted.',
+  },
+  spreadsheets: {
+    title: 'Spreadsheets',
+    import: 'Import',
+    importHint: 'Shops, products and sales from a file',
+  },
   errors: {
     notABackup:
       'This file is not a Tallyshelf backup. Choose the ZIP file that “Back up now” made. Nothing was changed.',

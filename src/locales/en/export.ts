@@ -44,4 +44,10 @@ export default {
     paymentAmount: 'Payment received',
     adjustmentAmount: 'Balance adjustment',
   },
+  title: 'Export',
+  subtitle: 'A CSV file for your spreadsheet',
+  action: 'Export CSV',
+  writing: 'Writing the file…',
+  snapshotDate: 'Stock at the end of',
+  needsPremium: 'Export is part of Premium.',
 };

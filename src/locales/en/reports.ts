@@ -6,4 +6,22 @@ export default {
   commission: 'Shop commission',
   lostStockCost: 'Lost stock at cost',
   profitAfterLosses: 'Profit after losses',
+  export: 'Export this report',
+  topProducts: 'Top products',
+  shops: 'Shops by revenue',
+  sold: '{{quantity}} sold',
+  sellThrough: 'Sell-through {{percent}}',
+  shopProfit: 'Profit {{amount}}',
+  chart: {
+    day: 'Daily revenue',
+    month: 'Monthly revenue',
+    year: 'Yearly revenue',
+    summary: '{{title}}, line chart. Highest: {{amount}}, {{date}}.',
+    emptySummary: '{{title}}, line chart. It never rises above zero.',
+  },
+  empty: {
+    title: 'No sales in this period',
+    message: 'Record a sale to see your revenue line, top products and best shops.',
+    action: 'Record a sale',
+  },
 };

@@ -44,4 +44,10 @@ export default {
     paymentAmount: 'รับชำระเงิน',
     adjustmentAmount: 'ปรับยอดค้างรับ',
   },
+  title: 'ส่งออก',
+  subtitle: 'ไฟล์ CSV สำหรับสเปรดชีต',
+  action: 'ส่งออกเป็น CSV',
+  writing: 'กำลังสร้างไฟล์…',
+  snapshotDate: 'สต็อก ณ สิ้นวันที่',
+  needsPremium: 'การส่งออกเป็นฟีเจอร์ของพรีเมียม',
 };

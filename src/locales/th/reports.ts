@@ -6,4 +6,22 @@ export default {
   commission: 'ค่าฝากขาย (GP)',
   lostStockCost: 'ต้นทุนของเสีย/สูญหาย',
   profitAfterLosses: 'กำไรหลังหักของเสีย',
+  export: 'ส่งออกรายงานนี้',
+  topProducts: 'สินค้าขายดี',
+  shops: 'ร้านค้าตามยอดขาย',
+  sold: 'ขายได้ {{quantity}}',
+  sellThrough: 'อัตราการขายออก {{percent}}',
+  shopProfit: 'กำไร {{amount}}',
+  chart: {
+    day: 'ยอดขายรายวัน',
+    month: 'ยอดขายรายเดือน',
+    year: 'ยอดขายรายปี',
+    summary: 'กราฟเส้น{{title}} สูงสุด {{amount}} เมื่อ {{date}}',
+    emptySummary: 'กราฟเส้น{{title}} ไม่มียอดที่สูงกว่าศูนย์',
+  },
+  empty: {
+    title: 'ไม่มียอดขายในช่วงนี้',
+    message: 'บันทึกการขายเพื่อดูกราฟยอดขาย สินค้าขายดี และร้านที่ขายดีที่สุด',
+    action: 'บันทึกการขาย',
+  },
 };

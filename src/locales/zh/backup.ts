@@ -1,4 +1,52 @@
 export default {
+  title: '数据与备份',
+  subtitle: '备份、恢复、导入和导出',
+  fileName: '备份',
+  restored: '记录已恢复',
+  create: {
+    title: '备份',
+    description: '把全部记录存成一个文件，并保存到这部手机以外的地方，例如网盘或邮箱。',
+    action: '立即备份',
+    writing: '正在备份…',
+    lastBackup: '上次备份：{{date}}',
+    noBackup: '尚未备份',
+    status: {
+      empty: '还没有可备份的记录',
+      current: '此后没有更改',
+      changed: '此后记录有更改',
+      never: '你的记录只保存在这部手机上',
+    },
+  },
+  restore: {
+    title: '恢复',
+    description: '换新手机，或回到之前的备份。更改之前，你可以先查看文件里的内容。',
+    choose: '选择备份文件',
+    checking: '正在检查文件…',
+    restoring: '正在恢复…',
+  },
+  preRestore: {
+    action: '还原安全副本',
+    description: '上次恢复之前的记录',
+  },
+  preview: {
+    title: '核对备份',
+    createdAt: '备份于 {{date}} {{time}}',
+    onPhone: '本机',
+    inBackup: '备份',
+    currency: '货币',
+    warning: '这会替换本机的全部记录。应用会保留一份安全副本，之后可以还原。',
+    replace: '替换我的记录',
+    restore: '恢复这些记录',
+  },
+  startup: {
+    action: '从备份恢复',
+    warning: 'Tallyshelf 之后将使用这份备份。无法打开的记录会另存在本机，不会删除。',
+  },
+  spreadsheets: {
+    title: '电子表格',
+    import: '导入',
+    importHint: '从文件导入店铺、商品和销售记录',
+  },
   errors: {
     notABackup: '此文件不是 Tallyshelf 备份。请选择通过“立即备份”生成的 ZIP 文件。现有数据未作任何更改。',
     unreadableArchive: '此文件不完整或已损坏，请重新下载或复制。现有数据未作任何更改。',

@@ -44,4 +44,10 @@ export default {
     paymentAmount: '收款金额',
     adjustmentAmount: '余额调整',
   },
+  title: '导出',
+  subtitle: '生成可用表格软件打开的 CSV 文件',
+  action: '导出 CSV',
+  writing: '正在生成文件…',
+  snapshotDate: '库存截止日期',
+  needsPremium: '导出是高级版功能。',
 };

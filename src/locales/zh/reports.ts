@@ -6,4 +6,22 @@ export default {
   commission: '店铺抽成',
   lostStockCost: '报损成本',
   profitAfterLosses: '扣除报损后利润',
+  export: '导出此报表',
+  topProducts: '热销商品',
+  shops: '店铺销售额排名',
+  sold: '售出 {{quantity}}',
+  sellThrough: '售罄率 {{percent}}',
+  shopProfit: '利润 {{amount}}',
+  chart: {
+    day: '每日销售额',
+    month: '每月销售额',
+    year: '每年销售额',
+    summary: '{{title}}折线图。最高为 {{amount}}，{{date}}。',
+    emptySummary: '{{title}}折线图。没有高于零的数值。',
+  },
+  empty: {
+    title: '这段时间没有销售',
+    message: '记录一笔销售后，即可查看销售额走势、热销商品和店铺排名。',
+    action: '记录销售',
+  },
 };

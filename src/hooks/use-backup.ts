@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDatabase } from '@/context/database-context';
+import { useServices } from '@/context/services-context';
+import { countRows } from '@/db/backup/table-info';
+import { markBackedUp, writeBackup } from '@/db/backup/write-backup';
+import { restoreIntoNewDatabase, restoreWithPreRestoreBackup } from '@/services/restore';
+
+import { useGetWriteContext } from './use-database-mutation';
+import { useDatabaseQuery, useInvalidateQueries } from './use-database-query';
+import { useNotifySaved } from './use-notify-saved';
+import { useRestoreFlow } from './use-restore-flow';
+import { useShareFile } from './use-share-file';
+
+/** What is on the phone: the row counts, and the pre-restore backup if there is one. */
+export function useStoredDataQuery() {
+  const { files } = useServices();
+  return useDatabaseQuery({
+    key: ['storedData'],
+    tables: ['shops', 'products', 'movements', 'payments'],
+    read: async (executor) => ({
+      rowCounts: await countRows(executor),
+      preRestoreBackup: await files.getPreRestoreBackup(),
+    }),
+  });
+}
+
+export function useBackup() {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const getWriteContext = useGetWriteContext();
+  const invalidateQueries = useInvalidateQueries();
+  const { shareFile, ...status } = useShareFile();
+
+  function shareBackup(): Promise<void> {
+    const { timestamp, today } = getWriteContext();
+    return shareFile({
+      nameParts: [t('backup.fileName'), today],
+      extension: 'zip',
+      premiumReason: 'backup',
+      writeContent: (write, onProgress) => writeBackup(database, { timestamp, write, onProgress }),
+      async onShared() {
+        await markBackedUp(database, timestamp);
+        await invalidateQueries(['settings']);
+      },
+    });
+  }
+
+  return { shareBackup, ...status };
+}
+
+/** Restores into the open database, keeping a pre-restore backup. */
+export function useRestore() {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const database = useDatabase();
+  const getWriteContext = useGetWriteContext();
+  const invalidateQueries = useInvalidateQueries();
+  const notifySaved = useNotifySaved();
+
+  return useRestoreFlow(async (backup, onProgress) => {
+    await restoreWithPreRestoreBackup(backup, {
+      database,
+      files,
+      timestamp: getWriteContext().timestamp,
+      onProgress,
+    });
+    await invalidateQueries('all');
+    notifySaved(t('backup.restored'));
+  });
+}
+
+/** Restores into a new database, when the current one cannot be opened. */
+export function useStartupRestore(onRestored: () => void) {
+  const { sqlite } = useServices();
+  return useRestoreFlow(async (backup, onProgress) => {
+    await restoreIntoNewDatabase(backup, sqlite, onProgress);
+    onRestored();
+  });
+}
