@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 
+import { BackgroundTasks } from '@/components/settings/background-tasks';
 import { useTheme } from '@/context/appearance-context';
 
 export { RenderError as ErrorBoundary } from '@/components/startup/render-error';
@@ -15,6 +16,7 @@ export default function RootLayout() {
     <ThemeProvider value={navigationTheme}>
       {/* No screen is a native modal: one would cover the app's dialogs and snackbar on iOS. */}
       <Stack screenOptions={{ headerShown: false }} />
+      <BackgroundTasks />
     </ThemeProvider>
   );
 }

@@ -1,5 +1,7 @@
 export default {
   title: 'Premium',
+  productName: 'Tallyshelf Premium',
+  loadingOffers: 'Getting prices from the store…',
   reasons: {
     shops: {
       title: 'Room for every shop',

@@ -29,6 +29,7 @@ export default {
   backup: 'Backup and restore',
   lastBackup: 'Last backup: {{date}}',
   noBackup: 'No backup yet',
+  pageNotOpened: 'The page could not be opened',
   version: 'Tallyshelf {{version}}',
   erase: {
     title: 'Erase all data',

@@ -1,5 +1,7 @@
 export default {
   title: 'พรีเมียม',
+  productName: 'Tallyshelf พรีเมียม',
+  loadingOffers: 'กำลังโหลดราคาจากสโตร์…',
   reasons: {
     shops: {
       title: 'ฝากขายได้ทุกร้าน',

@@ -29,6 +29,7 @@ export default {
   backup: 'สำรองและกู้คืนข้อมูล',
   lastBackup: 'สำรองล่าสุด: {{date}}',
   noBackup: 'ยังไม่เคยสำรองข้อมูล',
+  pageNotOpened: 'เปิดหน้านี้ไม่ได้',
   version: 'Tallyshelf {{version}}',
   erase: {
     title: 'ลบข้อมูลทั้งหมด',

@@ -1,5 +1,7 @@
 export default {
   title: '高级版',
+  productName: 'Tallyshelf 高级版',
+  loadingOffers: '正在从应用商店获取价格…',
   reasons: {
     shops: {
       title: '店铺再多也放得下',

@@ -29,6 +29,7 @@ export default {
   backup: '备份与恢复',
   lastBackup: '上次备份：{{date}}',
   noBackup: '尚未备份',
+  pageNotOpened: '无法打开该页面',
   version: 'Tallyshelf {{version}}',
   erase: {
     title: '清除所有数据',

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormFooter } from '@/components/forms/form-footer';
+import { FormTextField } from '@/components/forms/form-text-field';
+import { Card } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { FittedText } from '@/components/ui/fitted-text';
+import { HeroCard } from '@/components/ui/hero-card';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { MAX_CURRENCY_DECIMALS } from '@/constants/limits';
+import { useSettings } from '@/context/settings-context';
+import { useFormActions } from '@/hooks/use-form-actions';
+import { useNotifySaved } from '@/hooks/use-notify-saved';
+import { useChangeCurrencyMutation } from '@/hooks/use-settings-mutations';
+import { formatExampleAmount } from '@/lib/format-example';
+import { currencySchema } from '@/lib/schemas/currency';
+
+const DECIMAL_OPTIONS = Array.from({ length: MAX_CURRENCY_DECIMALS + 1 }, (_, decimals) => ({
+  value: decimals,
+  label: String(decimals),
+}));
+
+export default function CurrencyScreen() {
+  const { t } = useTranslation();
+  const { currencySymbol, currencyDecimals } = useSettings();
+  const notifySaved = useNotifySaved();
+  const { mutateAsync: saveCurrency } = useChangeCurrencyMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(currencySchema),
+    defaultValues: { currencySymbol, currencyDecimals },
+  });
+  const typedSymbol = useWatch({ control, name: 'currencySymbol' });
+  const { field: decimalsField } = useController({ control, name: 'currencyDecimals' });
+  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
+    formState.isDirty,
+  );
+
+  const saveForm = handleSubmit(async (currency) => {
+    await saveCurrency(currency);
+    notifySaved(t('currency.saved'));
+    leaveForm();
+  }, reportInvalidFields);
+
+  return (
+    <Screen
+      title={t('currency.title')}
+      leading="close"
+      footer={
+        <FormFooter
+          label={t('common.save')}
+          errorMessage={errorMessage}
+          isSaving={isSaving}
+          onSave={() => submitForm(saveForm)}
+        />
+      }
+    >
+      <ScrollContent>
+        <HeroCard>
+          <View accessible>
+            <Text variant="caption" color="onHero">
+              {t('currency.example')}
+            </Text>
+            <FittedText variant="display" color="onHero">
+              {formatExampleAmount({
+                currencySymbol: typedSymbol.trim(),
+                currencyDecimals: decimalsField.value,
+              })}
+            </FittedText>
+          </View>
+        </HeroCard>
+        <Card>
+          <FormTextField
+            control={control}
+            name="currencySymbol"
+            kind="lastText"
+            autoCapitalize="none"
+            autoCorrect={false}
+            label={t('currency.symbol')}
+            hint={t('currency.symbolHint')}
+          />
+          <Field label={t('currency.decimals')} hint={t('currency.decimalsHint')}>
+            <SegmentedControl
+              label={t('currency.decimals')}
+              options={DECIMAL_OPTIONS}
+              value={decimalsField.value}
+              onChange={decimalsField.onChange}
+            />
+          </Field>
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

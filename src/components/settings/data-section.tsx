@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { useFormatter, useSettings } from '@/context/settings-context';
+import { toLocalDate } from '@/lib/dates';
+
+import { SettingsRow } from './settings-row';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const { lastBackupAt } = useSettings();
+  const { formatRelativeDay } = useFormatter();
+  const backupStatus =
+    lastBackupAt === null
+      ? t('settings.noBackup')
+      : t('settings.lastBackup', { date: formatRelativeDay(toLocalDate(new Date(lastBackupAt))) });
+
+  return (
+    <Section title={t('settings.sections.data')}>
+      <RowGroup>
+        <SettingsRow
+          icon="download-outline"
+          tone="violet"
+          title={t('settings.import')}
+          subtitle={t('settings.importHint')}
+          hasChevron
+          onPress={() => router.navigate('/import')}
+        />
+        <SettingsRow
+          icon="share-outline"
+          tone="blue"
+          title={t('settings.export')}
+          subtitle={t('settings.exportHint')}
+          hasChevron
+          onPress={() => router.navigate('/export')}
+        />
+        <SettingsRow
+          icon="archive-outline"
+          tone="amber"
+          title={t('settings.backup')}
+          subtitle={backupStatus}
+          hasChevron
+          onPress={() => router.navigate('/data')}
+        />
+        <SettingsRow
+          icon="trash-outline"
+          tone="red"
+          title={t('settings.erase.title')}
+          titleColor="danger"
+          hasChevron
+          onPress={() => router.navigate('/settings/erase')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
