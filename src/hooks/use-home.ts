@@ -1,5 +1,4 @@
 import { useToday } from '@/context/settings-context';
-import { getReceivableBalances, sumReceivableBalances } from '@/db/repos/receivable-balances';
 import { getHomeSummary } from '@/db/screens/home';
 
 import { useDatabaseQuery } from './use-database-query';
@@ -11,13 +10,5 @@ export function useHomeSummaryQuery() {
     tables: ['shops', 'products', 'movements'],
     keepsPreviousResult: true,
     read: (executor) => getHomeSummary(executor, today),
-  });
-}
-
-export function useTotalReceivableQuery() {
-  return useDatabaseQuery({
-    key: ['home', 'receivable'],
-    tables: ['movements', 'payments'],
-    read: async (executor) => sumReceivableBalances(await getReceivableBalances(executor)),
   });
 }

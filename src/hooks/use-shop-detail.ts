@@ -6,7 +6,7 @@ import { useDatabaseQuery } from './use-database-query';
 export function useShopDetailQuery(id: Id) {
   return useDatabaseQuery({
     key: ['shops', 'detail', id],
-    tables: ['shops', 'products', 'shopPrices', 'movements'],
+    tables: ['shops', 'products', 'shopPrices', 'movements', 'payments', 'visits', 'visitDrafts'],
     read: (executor) => getShopDetail(executor, id),
   });
 }

@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
 import type { DateRange, Id, MinorUnits } from './model';
 import { calculateCommission, calculateSellerShare, type RevenueAtRate } from './money';
-import type { Payment, PaymentKind } from './schemas/payment';
+import { calculateBalanceChange, type Payment, type PaymentKind } from './schemas/payment';
 
 /** A shop's revenue at one commission rate, before and within a period. */
 export interface PeriodRevenue {
@@ -72,8 +72,8 @@ export function calculateStatementBalances(
   periodPayments: readonly Payment[],
   earlierBalanceChange: MinorUnits,
 ): StatementBalances {
-  const sumPayments = (kind: PaymentKind, sign: number) =>
-    sumBy(periodPayments, (payment) => (payment.kind === kind ? sign * payment.amount : 0));
+  const sumPayments = (kind: PaymentKind) =>
+    sumBy(periodPayments, (payment) => (payment.kind === kind ? calculateBalanceChange(payment) : 0));
   const openingRevenues = revenues.map(({ openingRevenue, commissionBasisPoints }) => ({
     revenue: openingRevenue,
     commissionBasisPoints,
@@ -81,8 +81,8 @@ export function calculateStatementBalances(
   const periodRevenues = revenues.filter(({ sales, refunds }) => sales + refunds > 0).map(toNetRevenue);
   const openingShare = calculateSellerShare(openingRevenues);
   const closingShare = calculateSellerShare([...openingRevenues, ...periodRevenues]);
-  const adjustments = sumPayments('adjustment', 1);
-  const payments = sumPayments('payment', -1);
+  const adjustments = sumPayments('adjustment');
+  const payments = sumPayments('payment');
   const [firstRevenue, secondRevenue] = periodRevenues;
 
   return {

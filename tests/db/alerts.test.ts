@@ -76,6 +76,16 @@ describe('the oldest unpaid sale', () => {
     expect((await getOverview()).oldestUnpaidDate).toBe('2026-11-29');
   });
 
+  it.each([
+    [0, '2025-12-24'],
+    [1, '2026-01-03'],
+    [2, '2026-10-20'],
+  ])('is found for a shop with no payments and %i refunds', async (refundCount, expectedDate) => {
+    for (const daysAgo of [400, 390, 100, 5]) await sell(daysAgo);
+    for (let index = 0; index < refundCount; index += 1) await sell(1, { type: 'refund' });
+    expect((await getOverview()).oldestUnpaidDate).toBe(expectedDate);
+  });
+
   it('can be an opening balance', async () => {
     await pay(500, { kind: 'adjustment', note: 'Opening balance', date: '2026-03-01' });
     await sell(2);

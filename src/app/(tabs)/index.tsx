@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AlertSection } from '@/components/alerts/alert-section';
 import { FirstSteps } from '@/components/home/first-steps';
 import { LatestMovements } from '@/components/home/latest-movements';
 import { MonthHero } from '@/components/home/month-hero';
 import { StockTiles } from '@/components/products/stock-tiles';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/floating-button';
-import { QueryFallbackScreen } from '@/components/ui/query-fallback';
+import { QueryFallback, QueryFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useFormatter, useToday } from '@/context/settings-context';
-import { useHomeSummaryQuery, useTotalReceivableQuery } from '@/hooks/use-home';
+import { useAlertOverviewQuery } from '@/hooks/use-alerts';
+import { useHomeSummaryQuery } from '@/hooks/use-home';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -18,7 +20,8 @@ export default function HomeScreen() {
   const today = useToday();
   // The summary is requested first, so it shows while the slower query runs.
   const summaryQuery = useHomeSummaryQuery();
-  const receivableQuery = useTotalReceivableQuery();
+  const overviewQuery = useAlertOverviewQuery();
+  const overview = overviewQuery.isSuccess ? overviewQuery.data : undefined;
   const header = {
     title: t('common.appName'),
     subtitle: formatDay(today, 'weekday'),
@@ -36,8 +39,14 @@ export default function HomeScreen() {
   return (
     <Screen {...header}>
       <ScrollContent endSpace={isSetUp ? FLOATING_BUTTON_CLEARANCE : 0}>
-        <MonthHero monthTotals={monthTotals} totalReceivable={receivableQuery.data} />
+        <MonthHero
+          monthTotals={monthTotals}
+          totalReceivable={overview?.receivableTotal}
+          oldestUnpaidDate={overview?.oldestUnpaidDate ?? null}
+        />
         <StockTiles unitsOnHand={unitsOnHand} unitsAtShops={unitsAtShops} />
+        {overviewQuery.isError && <QueryFallback query={overviewQuery} />}
+        {overview && <AlertSection alerts={overview.alerts} />}
         {isSetUp ? (
           <LatestMovements movements={latestMovements} />
         ) : (

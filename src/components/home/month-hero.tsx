@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
 import { useFormatter } from '@/context/settings-context';
-import type { MinorUnits } from '@/lib/model';
+import { useUnpaidAge } from '@/hooks/use-unpaid-age';
+import type { IsoDate, MinorUnits } from '@/lib/model';
 import type { SalesTotals } from '@/lib/money';
 
 const NO_FIGURE = '—';
@@ -16,10 +17,11 @@ const NO_FIGURE = '—';
 interface HeroFigureProps {
   label: string;
   amount: MinorUnits | undefined;
+  detail?: string;
   isPrimary?: boolean;
 }
 
-function HeroFigure({ label, amount, isPrimary }: HeroFigureProps) {
+function HeroFigure({ label, amount, detail, isPrimary }: HeroFigureProps) {
   const { colors } = useTheme();
   const { formatMoney } = useFormatter();
   const value = amount === undefined ? NO_FIGURE : formatMoney(amount);
@@ -27,6 +29,7 @@ function HeroFigure({ label, amount, isPrimary }: HeroFigureProps) {
     <View
       accessible
       aria-label={`${label}: ${value}`}
+      accessibilityHint={detail}
       style={!isPrimary && [styles.inset, { backgroundColor: colors.heroInset }]}
     >
       <Text variant="caption" color="onHero">
@@ -35,6 +38,11 @@ function HeroFigure({ label, amount, isPrimary }: HeroFigureProps) {
       <FittedText variant={isPrimary ? 'display' : 'subheading'} color="onHero">
         {value}
       </FittedText>
+      {detail !== undefined && (
+        <Text variant="caption" color="onHero">
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
@@ -43,16 +51,18 @@ interface MonthHeroProps {
   monthTotals: SalesTotals;
   /** Undefined until it has loaded, which is after the month's totals. */
   totalReceivable: MinorUnits | undefined;
+  oldestUnpaidDate: IsoDate | null;
 }
 
-export function MonthHero({ monthTotals, totalReceivable }: MonthHeroProps) {
+export function MonthHero({ monthTotals, totalReceivable, oldestUnpaidDate }: MonthHeroProps) {
   const { t } = useTranslation();
+  const unpaidAge = useUnpaidAge(oldestUnpaidDate);
   return (
     <HeroCard>
       <HeroFigure label={t('home.salesThisMonth')} amount={monthTotals.revenue} isPrimary />
       <Columns>
         <HeroFigure label={t('home.profit')} amount={monthTotals.profit} />
-        <HeroFigure label={t('home.shopsOweYou')} amount={totalReceivable} />
+        <HeroFigure label={t('home.shopsOweYou')} amount={totalReceivable} detail={unpaidAge?.shortLabel} />
       </Columns>
     </HeroCard>
   );

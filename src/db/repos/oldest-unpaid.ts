@@ -5,10 +5,13 @@ import type { Id, IsoDate, MinorUnits } from '@/lib/model';
 import type { SqlExecutor } from '../connection';
 
 const COARSE_STEP_DAYS = 16;
+const EARLY_START_DAYS = 90;
 
 // Amounts are scaled by BASIS_POINTS_PER_WHOLE, so that commission needs no rounding. A remainder below
 // one minor unit is the rounding of the balance itself, and counts as paid.
 const IS_UNPAID = `unpaid >= ${BASIS_POINTS_PER_WHOLE}`;
+
+const SCALED_SHARE = `revenue * (${BASIS_POINTS_PER_WHOLE} - commission_basis_points)`;
 
 /**
  * Builds a recursive table `name` that steps back from each row of `start`, `dayCount` days at a time, and
@@ -23,7 +26,7 @@ function buildBackwardWalk(name: string, start: string, dayCount: number): strin
       SELECT * FROM ${start}
       UNION ALL
       SELECT debtor_id, ${previousDate}, unpaid
-        - (SELECT total(max(revenue, 0) * (${BASIS_POINTS_PER_WHOLE} - commission_basis_points))
+        - (SELECT total(max(${SCALED_SHARE}, 0))
            FROM movement_effects WHERE ${isInStep})
         - (SELECT total(max(amount, 0)) * ${BASIS_POINTS_PER_WHOLE}
            FROM payments WHERE ${isInStep} AND kind = 'adjustment')
@@ -35,6 +38,8 @@ function buildBackwardWalk(name: string, start: string, dayCount: number): strin
 }
 
 // Each step is an index range sum, which is several times faster than a window function over the rows.
+// A shop with no payments would be walked through its whole history, so its walk starts near its first
+// movement instead, from the sales up to there less all its refunds.
 const SELECT_OLDEST_UNPAID_DATES = `
   WITH RECURSIVE
     debts AS (
@@ -44,7 +49,24 @@ const SELECT_OLDEST_UNPAID_DATES = `
         CAST(value ->> 1 AS REAL) * ${BASIS_POINTS_PER_WHOLE}
       FROM json_each(?)
     ),
-    ${buildBackwardWalk('coarse_walk', 'debts', COARSE_STEP_DAYS)},
+    early_dates AS MATERIALIZED (
+      SELECT debtor_id,
+        (SELECT date(min(date), '+${EARLY_START_DAYS} days') FROM movements WHERE shop_id = debtor_id) AS last_date
+      FROM debts WHERE NOT EXISTS (SELECT 1 FROM payments WHERE shop_id = debtor_id)
+    ),
+    early_debts AS MATERIALIZED (
+      SELECT debtor_id, last_date,
+        (SELECT total(max(${SCALED_SHARE}, 0)) FROM movement_effects
+          WHERE shop_id = debtor_id AND date <= last_date) +
+        (SELECT total(${SCALED_SHARE}) FROM movement_effects
+          WHERE shop_id = debtor_id AND unit_price IS NOT NULL AND +type = 'refund') AS unpaid
+      FROM early_dates
+    ),
+    starts AS (
+      SELECT debtor_id, min(last_date), unpaid
+      FROM (SELECT * FROM early_debts UNION ALL SELECT * FROM debts) WHERE ${IS_UNPAID} GROUP BY debtor_id
+    ),
+    ${buildBackwardWalk('coarse_walk', 'starts', COARSE_STEP_DAYS)},
     ${buildBackwardWalk('daily_walk', 'coarse_walk_end', 1)}
   SELECT CAST(debtor_id AS TEXT) AS shopId, last_date AS date FROM daily_walk_end`;
 

@@ -9,6 +9,8 @@ import { createTypedAmountField, type NumberFormat } from './typed-fields';
 export const PAYMENT_KINDS = ['payment', 'adjustment'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 
+export const ADJUSTMENT_DIRECTIONS = ['increase', 'decrease'] as const;
+
 export interface PaymentInput {
   shopId: Id;
   kind: PaymentKind;
@@ -21,6 +23,19 @@ export interface PaymentInput {
 
 export interface Payment extends PaymentInput {
   id: Id;
+}
+
+export function calculateBalanceChange({ kind, amount }: Pick<PaymentInput, 'kind' | 'amount'>): MinorUnits {
+  return kind === 'payment' ? -amount : amount;
+}
+
+/** The number pad has no minus key, so the form holds an adjustment's sign in `direction`. */
+export function toSignedAmount(values: {
+  kind: PaymentKind;
+  direction: (typeof ADJUSTMENT_DIRECTIONS)[number];
+  amount: MinorUnits;
+}): MinorUnits {
+  return values.kind === 'adjustment' && values.direction === 'decrease' ? -values.amount : values.amount;
 }
 
 const NOTE_REQUIRED = { path: ['note'], error: toIssueMessage('noteRequired') };
@@ -49,12 +64,11 @@ export function createTypedPaymentAmountField(numberFormat: NumberFormat) {
   );
 }
 
-/** The number pad has no minus key, so an adjustment's sign is a separate `direction` field. */
 export function createPaymentFormSchema(numberFormat: NumberFormat) {
   return z
     .object({
       kind: z.enum(PAYMENT_KINDS),
-      direction: z.enum(['increase', 'decrease']),
+      direction: z.enum(ADJUSTMENT_DIRECTIONS),
       amount: createTypedPaymentAmountField(numberFormat),
       date: dateField,
       note: noteField,
@@ -62,7 +76,7 @@ export function createPaymentFormSchema(numberFormat: NumberFormat) {
     .refine(hasRequiredNote, NOTE_REQUIRED)
     .transform(({ direction, ...payment }) => ({
       ...payment,
-      amount: payment.kind === 'adjustment' && direction === 'decrease' ? -payment.amount : payment.amount,
+      amount: toSignedAmount({ ...payment, direction }),
     }));
 }
 

@@ -61,7 +61,7 @@ export type VisitShop = Pick<Shop, 'id' | 'salesSource' | 'commissionBasisPoints
 /** Everything that the visit screen loads. */
 export interface VisitSheet {
   shop: Shop;
-  /** Every product, by name. */
+  /** By name. */
   products: VisitProduct[];
   /** The products that the sheet starts with. */
   listedProductIds: Id[];

@@ -1,1 +1,15 @@
-export default {};
+export default {
+  title: 'Needs attention',
+  seeAll: 'See all {{total, number}}',
+  unfinishedVisit: 'Finish your visit to {{shop}}',
+  overdueBalance: '{{shop}} has not paid',
+  soldOut: 'Sold out at {{shop}}',
+  lowStock_one: '{{count, number}} product is low',
+  lowStock_other: '{{count, number}} products are low',
+  backupDue: 'Back up your records',
+  daysWithoutBackup: '{{dayCount, number}} days of changes are only on this phone',
+  nameSeparator: ', ',
+  namesAndMore: '{{names}} and {{otherCount, number}} more',
+  emptyTitle: 'Nothing needs attention',
+  emptyMessage: 'Low stock, empty shelves and late payments will show here.',
+};

@@ -1,1 +1,15 @@
-export default {};
+export default {
+  title: 'สิ่งที่ต้องดูแล',
+  seeAll: 'ดูทั้ง {{total, number}} รายการ',
+  unfinishedVisit: 'นับสต็อกที่ {{shop}} ให้เสร็จ',
+  overdueBalance: '{{shop}} ยังค้างชำระ',
+  soldOut: 'สินค้าหมดที่ {{shop}}',
+  lowStock_one: 'สินค้าใกล้หมด {{count, number}} รายการ',
+  lowStock_other: 'สินค้าใกล้หมด {{count, number}} รายการ',
+  backupDue: 'สำรองข้อมูลของคุณ',
+  daysWithoutBackup: 'ข้อมูล {{dayCount, number}} วันที่ผ่านมาอยู่ในโทรศัพท์เครื่องนี้เท่านั้น',
+  nameSeparator: ', ',
+  namesAndMore: '{{names}} และอีก {{otherCount, number}} รายการ',
+  emptyTitle: 'ไม่มีสิ่งที่ต้องดูแล',
+  emptyMessage: 'สินค้าใกล้หมด สินค้าหมดชั้น และยอดค้างนานจะแสดงที่นี่',
+};

@@ -1,1 +1,15 @@
-export default {};
+export default {
+  title: '待处理',
+  seeAll: '查看全部 {{total, number}} 项',
+  unfinishedVisit: '完成{{shop}}的巡店',
+  overdueBalance: '{{shop}}还有欠款',
+  soldOut: '{{shop}}有商品售罄',
+  lowStock_one: '{{count, number}} 种商品库存不足',
+  lowStock_other: '{{count, number}} 种商品库存不足',
+  backupDue: '备份你的数据',
+  daysWithoutBackup: '最近 {{dayCount, number}} 天的更改只保存在这部手机上',
+  nameSeparator: '、',
+  namesAndMore: '{{names}}及另外 {{otherCount, number}} 种',
+  emptyTitle: '没有待处理事项',
+  emptyMessage: '库存不足、商品售罄和逾期欠款会显示在这里。',
+};

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MovementHistory } from '@/components/movements/movement-history';
 import { NoMovements } from '@/components/movements/no-movements';
-import { ContactActions } from '@/components/shops/contact-actions';
+import { PaymentList } from '@/components/payments/payment-list';
+import { ShopOverview } from '@/components/shops/shop-overview';
 import { ShopStockList } from '@/components/shops/shop-stock-list';
-import { Button } from '@/components/ui/button';
+import { SHOP_VIEWS, type ShopView, ShopViewLinks } from '@/components/shops/shop-view-links';
+import { ButtonRow } from '@/components/ui/button-row';
 import { QueryFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -14,27 +16,29 @@ import { useFormatter } from '@/context/settings-context';
 import { useShopDetailQuery } from '@/hooks/use-shop-detail';
 import { joinParts } from '@/lib/text';
 
-const VIEWS = ['stock', 'history'] as const;
-
 export default function ShopDetailScreen() {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useShopDetailQuery(id);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('stock');
+  const [view, setView] = useState<ShopView>('stock');
 
   if (!query.isSuccess)
     return <QueryFallbackScreen title={t('movements.filters.shopId')} leading="back" query={query} />;
-  const { shop, stock } = query.data;
+  const { shop, stock, hasDraft } = query.data;
   const header = (
     <>
-      <ContactActions shop={shop} />
+      <ShopOverview detail={query.data} />
       <SegmentedControl
         label={t('common.view.label')}
-        options={VIEWS.map((value) => ({ value, label: t(`common.view.${value}`) }))}
+        options={SHOP_VIEWS.map((value) => ({
+          value,
+          label: t(value === 'payments' ? 'payments.title' : `common.view.${value}`),
+        }))}
         value={view}
         onChange={setView}
       />
+      <ShopViewLinks shop={shop} view={view} />
     </>
   );
 
@@ -54,9 +58,19 @@ export default function ShopDetailScreen() {
       }}
       footer={
         !shop.archived && (
-          <Button
-            label={t('shops.recordHere')}
-            onPress={() => router.navigate({ pathname: '/movements/new', params: { shopId: id } })}
+          <ButtonRow
+            buttons={[
+              {
+                label: t('shops.recordHere'),
+                variant: 'secondary',
+                onPress: () => router.navigate({ pathname: '/movements/new', params: { shopId: id } }),
+              },
+              {
+                label: t(hasDraft ? 'visits.resume' : 'visits.start'),
+                icon: 'clipboard-outline',
+                onPress: () => router.navigate(`/shops/${id}/visit`),
+              },
+            ]}
           />
         )
       }
@@ -65,6 +79,7 @@ export default function ShopDetailScreen() {
       {view === 'history' && (
         <MovementHistory filter={{ shopId: id }} header={header} empty={<NoMovements />} />
       )}
+      {view === 'payments' && <PaymentList shopId={id} header={header} />}
     </Screen>
   );
 }

@@ -34,6 +34,14 @@ export async function getVisit(executor: SqlExecutor, id: Id): Promise<Visit> {
   return { ...visit, isLatest: latestId === visit.id };
 }
 
+export async function getLastVisitDate(executor: SqlExecutor, shopId: Id): Promise<IsoDate | null> {
+  const { lastVisitDate } = await executor.getOne<{ lastVisitDate: IsoDate | null }>(
+    'SELECT max(date) AS lastVisitDate FROM visits WHERE shop_id = ?',
+    [shopId],
+  );
+  return lastVisitDate;
+}
+
 /** Lists a shop's visits, newest first. */
 export function listVisits(executor: SqlExecutor, shopId: Id): Promise<VisitListItem[]> {
   return executor.getAll(

@@ -11,6 +11,7 @@ import { getReceivableBalance } from '../receivable-balances';
 import { getShop } from '../shops';
 import { listPeriodRevenues } from '../statements';
 import { listDraftEntries } from './drafts';
+import { getLastVisitDate } from './records';
 import { getCountedSales, listShelfEstimates } from './stock-counts';
 
 /** How long a sold-out product stays on the sheet, ready for a refill. */
@@ -66,16 +67,18 @@ export async function listVisitProducts(
   }));
 }
 
-export async function getVisitSheet(executor: SqlExecutor, shopId: Id, today: IsoDate): Promise<VisitSheet> {
+/** `isDraftOnly` loads only the products in the draft, which is all that the review needs. */
+export async function getVisitSheet(
+  executor: SqlExecutor,
+  shopId: Id,
+  today: IsoDate,
+  { isDraftOnly = false } = {},
+): Promise<VisitSheet> {
   const shop = await getShop(executor, shopId);
-  const products = await listVisitProducts(executor, shopId);
   const draftEntries = await listDraftEntries(executor, shopId);
-  const { lastVisitDate } = await executor.getOne<{ lastVisitDate: IsoDate | null }>(
-    'SELECT max(date) AS lastVisitDate FROM visits WHERE shop_id = ?',
-    [shopId],
-  );
-
   const draftProductIds = new Set(draftEntries.map((entry) => entry.productId));
+  const products = await listVisitProducts(executor, shopId, isDraftOnly ? [...draftProductIds] : undefined);
+
   const earliestSoldOutDate = addDays(today, -SOLD_OUT_LISTING_DAYS);
   const isListed = ({ productId, bookQuantity, archived, finalSaleDate }: VisitProduct) =>
     bookQuantity > 0 ||
@@ -87,7 +90,7 @@ export async function getVisitSheet(executor: SqlExecutor, shopId: Id, today: Is
     products,
     listedProductIds: products.filter(isListed).map((product) => product.productId),
     draftEntries,
-    lastVisitDate,
+    lastVisitDate: await getLastVisitDate(executor, shopId),
     previousRevenues: (await listPeriodRevenues(executor, shopId)).map(toNetRevenue),
     receivableBalance: await getReceivableBalance(executor, shopId),
   };

@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { priceField } from './fields';
+import { createTypedAmountField, type NumberFormat } from './typed-fields';
+
+export function createShopPriceFormSchema(numberFormat: NumberFormat) {
+  return z.object({ sellPrice: createTypedAmountField(numberFormat).pipe(priceField) });
+}
