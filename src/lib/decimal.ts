@@ -3,6 +3,7 @@ export type DecimalSeparator = '.' | ',';
 export type DecimalParseResult =
   { ok: true; value: number } | { ok: false; reason: 'empty' | 'malformed' | 'tooManyDecimals' };
 
+const WIDE_CHARACTERS_AND_SPACES = /[\uFF01-\uFFE6\u00A0\u2000-\u200A\u202F\u3000]/g;
 const THAI_DIGIT = /[\u0E50-\u0E59]/g;
 const THAI_ZERO_CODE = 0x0e50;
 const LONE_SEPARATOR_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -13,10 +14,13 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?$/,
 };
 
-/** Converts Thai digits and full-width characters to ASCII, and trims the result. */
+/**
+ * Converts Thai digits and full-width characters to ASCII, and trims the result. Other numeric symbols
+ * stay as they are: NFKC alone would turn `2²` into 22.
+ */
 export function normalizeDigits(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(WIDE_CHARACTERS_AND_SPACES, (character) => character.normalize('NFKC'))
     .replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO_CODE))
     .trim();
 }

@@ -90,7 +90,7 @@ export async function pickDate(fieldLabel, date) {
   await tap(fieldLabel);
   const props =
     Platform.OS === 'ios' ? screen.UNSAFE_getByType(DateTimePicker).props : openDialog.mock.lastCall[0];
-  act(() => props.onValueChange({}, toLocalNoon(date)));
+  await act(async () => props.onValueChange({}, toLocalNoon(date)));
   await (Platform.OS === 'ios' ? tap('Done') : settleApp());
   return props;
 }

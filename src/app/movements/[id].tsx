@@ -16,13 +16,11 @@ export default function EditMovementScreen() {
   const { data: movement } = movementQuery;
   const { data: catalog } = catalogQuery;
   if (!movement || !catalog) {
-    return (
-      <QueryFallbackScreen
-        title={t('movements.edit')}
-        leading="close"
-        query={movement ? catalogQuery : movementQuery}
-      />
-    );
+    const query = {
+      error: movementQuery.error ?? catalogQuery.error,
+      refetch: () => Promise.all([movementQuery.refetch(), catalogQuery.refetch()]),
+    };
+    return <QueryFallbackScreen title={t('movements.edit')} leading="close" query={query} />;
   }
   return (
     <MovementForm catalog={catalog} initialValues={createEditValues(movement, formatter)} edited={movement} />
