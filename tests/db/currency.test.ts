@@ -99,7 +99,7 @@ describe.each(['integer', 'real'])('currency change with numbers bound as %s', (
 
   test.each([
     ['dollars', 'symbolTooLong'],
-    ['$1', 'invalidValue'],
+    ['$1', 'symbolHasDigits'],
   ])('rejects the symbol %s', async (currencySymbol, code) => {
     await expect(setCurrency(database, { currencySymbol, currencyDecimals: 2 })).rejects.toMatchObject({
       code,

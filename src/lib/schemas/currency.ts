@@ -13,6 +13,6 @@ export const currencySchema = z.object({
     .string()
     .overwrite(normalizeText)
     .refine((symbol) => countCharacters(symbol) <= MAX_SYMBOL_LENGTH, toIssueMessage('symbolTooLong'))
-    .refine((symbol) => !/\d/.test(symbol), toIssueMessage('invalidValue')),
+    .refine((symbol) => !/\d/.test(symbol), toIssueMessage('symbolHasDigits')),
   currencyDecimals: createIntegerField(0, MAX_CURRENCY_DECIMALS, 'invalidValue'),
 });

@@ -21,5 +21,6 @@ export default {
   futureDate: 'The date cannot be later than today',
   shopRequired: 'Choose a shop',
   productsRequired: 'Add at least one product',
+  symbolHasDigits: 'Leave out digits',
   symbolTooLong: 'Use 5 characters or fewer',
 };

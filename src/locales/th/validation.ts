@@ -21,5 +21,6 @@ export default {
   futureDate: 'วันที่ต้องไม่เกินวันนี้',
   shopRequired: 'เลือกร้านค้า',
   productsRequired: 'เพิ่มสินค้าอย่างน้อยหนึ่งรายการ',
+  symbolHasDigits: 'ห้ามใส่ตัวเลข',
   symbolTooLong: 'ใช้ได้ไม่เกิน 5 ตัวอักษร',
 };

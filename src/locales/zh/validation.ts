@@ -21,5 +21,6 @@ export default {
   futureDate: '日期不能晚于今天',
   shopRequired: '请选择店铺',
   productsRequired: '请至少添加一件商品',
+  symbolHasDigits: '不能包含数字',
   symbolTooLong: '不能超过 5 个字符',
 };
