@@ -54,7 +54,7 @@ export default [
   {
     name: 'reports-last-month',
     url: '/reports',
-    height: 2100,
+    height: 1900,
     async prepare(app) {
       await choosePeriod(app, 'lastMonth');
       await app.page.getByTestId('revenue-plot').click();

@@ -26,9 +26,9 @@ export default function ReportsScreen() {
   const query = useReportQuery(range);
   const premiumBadge = isPremium ? undefined : { label: t('premium.title'), tone: 'accent' as const };
 
-  async function changePeriod(nextPeriod: Period): Promise<void> {
-    if (nextPeriod.kind === FREE_PERIOD.kind || (await requirePremium('reports')))
-      setChosenPeriod(nextPeriod);
+  function changePeriod(nextPeriod: Period): void {
+    if (isPremium || nextPeriod.kind === FREE_PERIOD.kind) setChosenPeriod(nextPeriod);
+    else void requirePremium('reports').then((mayContinue) => mayContinue && setChosenPeriod(nextPeriod));
   }
 
   function openExport(): void {

@@ -15,6 +15,10 @@ import { buildRevenueSeries } from '@/lib/revenue-series';
 
 import { RevenueChart } from './revenue-chart';
 
+// Tiles stack when an amount would have to shrink below this width per character.
+const MIN_CHARACTER_WIDTH = 10;
+const MIN_AMOUNT_LENGTH = 11;
+
 function getProfitColor(profit: MinorUnits): ColorName {
   if (profit === 0) return 'text';
   return profit > 0 ? 'success' : 'danger';
@@ -25,6 +29,8 @@ export function ReportFigures({ report: { totals, days }, range }: { report: Rep
   const { t } = useTranslation();
   const { formatMoney, formatInteger } = useFormatter();
   const revenueText = formatMoney(totals.revenue);
+  const amountLength = Math.max(revenueText.length, formatMoney(totals.profitAfterLosses).length);
+  const minTileWidth = Math.max(amountLength, MIN_AMOUNT_LENGTH) * MIN_CHARACTER_WIDTH;
 
   return (
     <Column gap="sm">
@@ -40,7 +46,7 @@ export function ReportFigures({ report: { totals, days }, range }: { report: Rep
           <RevenueChart key={range.from + range.to} series={buildRevenueSeries(days, range)} />
         )}
       </Card>
-      <Columns>
+      <Columns minColumnWidth={minTileWidth}>
         <StatTile
           label={t('reports.profit')}
           value={formatMoney(totals.profit)}
@@ -48,12 +54,12 @@ export function ReportFigures({ report: { totals, days }, range }: { report: Rep
         />
         <StatTile label={t('reports.unitsSold')} value={formatInteger(totals.unitsSold)} />
       </Columns>
-      <Columns>
+      <Columns minColumnWidth={minTileWidth}>
         <StatTile label={t('reports.costOfGoodsSold')} value={formatMoney(totals.costOfGoodsSold)} />
         <StatTile label={t('reports.commission')} value={formatMoney(totals.commission)} />
       </Columns>
       {totals.lostStockCost > 0 && (
-        <Columns>
+        <Columns minColumnWidth={minTileWidth}>
           <StatTile
             label={t('reports.lostStockCost')}
             value={formatMoney(totals.lostStockCost)}

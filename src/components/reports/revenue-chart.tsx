@@ -89,7 +89,7 @@ export function RevenueChart({ series: { interval, points } }: { series: Revenue
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
+  chart: { gap: SPACING.sm },
   body: { flexDirection: 'row', gap: SPACING.sm },
   // Half a label taller than the plot at each end, which centers every label on its rule.
   amountAxis: {

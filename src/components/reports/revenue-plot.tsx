@@ -7,7 +7,7 @@ import { useTheme } from '@/context/appearance-context';
 import type { RevenueAxis, RevenuePoint } from '@/lib/revenue-series';
 
 export const PLOT_HEIGHT = 132;
-/** LineChart draws its maximum this far below its own top edge. */
+/** Room above the maximum, without which LineChart clips the stroke there. */
 const CHART_TOP_PADDING = 10;
 const MARKER_SIZE = 12;
 
@@ -40,7 +40,7 @@ function RevenueLine({ points, axis, width }: PlotProps & { width: number }) {
         hideDataPoints
         yAxisLabelWidth={0}
         yAxisThickness={0}
-        yAxisExtraHeight={0}
+        yAxisExtraHeight={CHART_TOP_PADDING}
         xAxisThickness={0}
         color={colors.accent}
         // Thick strokes merge when points are closer than a few pixels.
@@ -79,7 +79,7 @@ export function RevenuePlot({ points, axis, selectedIndex, onSelect }: RevenuePl
       onResponderTerminate={() => onSelect(null)}
     >
       {axis.ticks.map((tick) => (
-        <View key={tick} style={[styles.rule, { top: getY(tick), backgroundColor: colors.border }]} />
+        <View key={tick} style={[styles.rule, { top: getY(tick) - 1, backgroundColor: colors.border }]} />
       ))}
       {width > 0 && <RevenueLine points={points} axis={axis} width={width} />}
       {selectedPoint && (

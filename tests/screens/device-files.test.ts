@@ -3,10 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import { createFileService } from '@/services/files';
+import { createSqliteService } from '@/services/sqlite';
 
 // The platform presets back expo-file-system with Expo's own in-memory file system.
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const files = createFileService();
 
@@ -109,4 +111,43 @@ test('deletes the pre-restore backup with all files', async () => {
   await files.deleteAllFiles();
 
   expect(await readPreRestoreBackup()).toBeNull();
+});
+
+describe('replacing the database', () => {
+  const getDatabaseFile = (name) => new File(Paths.document, 'SQLite', name);
+  const replaceDatabase = (populate) => createSqliteService().replaceDatabase(populate);
+  const writeReplacement = async () => getDatabaseFile('replacement.db').write('new');
+
+  beforeEach(() => {
+    new Directory(Paths.document, 'SQLite').create({ idempotent: true });
+    getDatabaseFile('tallyshelf.db').write('old');
+    getDatabaseFile('tallyshelf.db-wal').write('old log');
+  });
+
+  test('installs the new file without the old log', async () => {
+    await replaceDatabase(writeReplacement);
+
+    expect(await getDatabaseFile('tallyshelf.db').text()).toBe('new');
+    expect(getDatabaseFile('tallyshelf.db-wal').exists).toBe(false);
+  });
+
+  test('sets the old file aside with its log', async () => {
+    await replaceDatabase(writeReplacement);
+
+    const [directory] = new Directory(Paths.document, 'recovery').list();
+    expect(
+      directory
+        .list()
+        .map((file) => file.textSync())
+        .sort(),
+    ).toEqual(['old', 'old log']);
+  });
+
+  test('leaves the old file in place when the new one cannot be built', async () => {
+    await expect(replaceDatabase(() => Promise.reject(new Error('disk is full')))).rejects.toThrow(
+      'disk is full',
+    );
+
+    expect(await getDatabaseFile('tallyshelf.db').text()).toBe('old');
+  });
 });
