@@ -10,6 +10,16 @@ const LOAD_TIMEOUT_MS = 400_000;
 const ACTION_TIMEOUT_MS = 30_000;
 const BROWSER_LOCALES: Record<Language, string> = { en: 'en-GB', th: 'th-TH', zh: 'zh-CN' };
 
+// The page evaluates this. It resolves, to the page's clock, once a frame has been drawn with no skeleton showing.
+const WAIT_UNTIL_LOADED = `(async () => {
+  const drawFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  const isShowing = (element) => element.offsetWidth > 0 && !element.closest('[aria-hidden=true]');
+  do await drawFrame();
+  while ([...document.querySelectorAll('[role=progressbar][aria-busy=true]')].some(isShowing));
+  await drawFrame();
+  return performance.now();
+})()`;
+
 export type PreviewApp = Awaited<ReturnType<typeof openPreviewApp>>;
 
 /** Opens a page with its own empty storage, and returns ways to drive the app in it as a seller would. */
@@ -60,6 +70,11 @@ export async function openPreviewApp(browser: Browser, baseUrl: string, language
         .last()
         .fill(text),
     waitForText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    /** Runs `script` in the page first, if given. Resolves to the milliseconds from then until the screen has loaded. */
+    waitUntilLoaded: (script = '') =>
+      page.evaluate<number>(
+        `(async () => { const start = performance.now(); ${script}; return (await ${WAIT_UNTIL_LOADED}) - start; })()`,
+      ),
     async chooseOption(pickerLabel: string, optionLabel: string) {
       await tap(pickerLabel);
       await tap(optionLabel);

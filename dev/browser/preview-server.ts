@@ -26,14 +26,22 @@ async function isServing(url: string): Promise<boolean> {
 }
 
 /** Starts the dev entry's bundler, unless PREVIEW_URL names one that is running. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer({ isOptimized = false } = {}): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const child = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--offline', '--port', String(port)],
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      'dev',
+      '--offline',
+      '--port',
+      String(port),
+      ...(isOptimized ? ['--no-dev', '--minify'] : []),
+    ],
     {
       cwd: path.join(__dirname, '..', '..'),
       env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1' },

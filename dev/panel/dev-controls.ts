@@ -1,8 +1,9 @@
 import type { Settings } from '@/lib/settings';
 
+import type { SizeName } from '../bench/seed-data';
 import type { SwitchableFake } from '../dev-services';
 
-export type DataSet = 'empty' | 'sample' | 'extreme';
+export type DataSet = 'empty' | 'sample' | 'extreme' | SizeName;
 export type DevPlan = 'free' | 'premium' | 'lapsed';
 
 /** What the dev panel can do. Browser tests and screenshots reach it as `globalThis.devControls`. */

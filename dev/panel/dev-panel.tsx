@@ -18,6 +18,7 @@ import { useDevControls } from './use-dev-controls';
 const DATA_SETS = [
   { dataSet: 'sample', label: 'Load sample data' },
   { dataSet: 'extreme', label: 'Load extremes' },
+  { dataSet: 'large', label: 'Load 200,000 movements' },
   { dataSet: 'empty', label: 'Reset' },
 ] as const;
 const PLANS = ['free', 'premium', 'lapsed'] as const;

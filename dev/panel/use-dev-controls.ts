@@ -8,6 +8,7 @@ import { useInvalidateQueries } from '@/hooks/use-database-query';
 import { addDays } from '@/lib/dates';
 import { toCachedStatus } from '@/lib/entitlement';
 
+import { seedDatabase } from '../bench/seed-data';
 import type { DevEnvironment } from '../dev-services';
 import { loadExtremeData } from '../extreme-data';
 import { loadSampleData } from '../sample-data';
@@ -32,19 +33,20 @@ export function useDevControls({ billing, fakes }: DevEnvironment, hidePanel: ()
       await database.run('DELETE FROM sqlite_sequence');
       if (dataSet === 'sample') await loadSampleData(database, getWriteContext());
       if (dataSet === 'extreme') await loadExtremeData(database, getWriteContext());
+      if (dataSet === 'usual' || dataSet === 'large')
+        await seedDatabase(database, dataSet, 1, getWriteContext());
       await invalidateQueries('all');
     },
     async setPlan(plan) {
       const { timestamp, today } = getWriteContext();
       billing.setPlan(plan === 'premium' ? 'yearly' : null);
-      const lapsedStatus = {
-        active: true,
-        plan: 'yearly' as const,
-        expiresAt: `${addDays(today, -DAYS_SINCE_LAPSE)}T12:00:00.000Z`,
+      const lapse = {
+        premiumPlan: 'yearly' as const,
+        premiumExpiresAt: `${addDays(today, -DAYS_SINCE_LAPSE)}T12:00:00.000Z`,
       };
-      await updateSettings(
-        toCachedStatus(plan === 'lapsed' ? lapsedStatus : await billing.getStatus(), new Date(timestamp)),
-      );
+      const noPlan = { premiumPlan: null, premiumExpiresAt: null };
+      const status = toCachedStatus(await billing.getStatus(), new Date(timestamp));
+      await updateSettings({ ...noPlan, ...status, ...(plan === 'lapsed' && lapse) });
     },
     setMode: (name, mode) => fakes.find((fake) => fake.name === name)?.fake.setMode(mode),
     updateSettings,

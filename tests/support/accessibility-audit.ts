@@ -36,9 +36,3 @@ export function assertControlsAreAccessible() {
     .map(findProblem);
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
-
-export function listControlNames() {
-  return screen.UNSAFE_root.findAll(isControl)
-    .filter((control) => !isHiddenFromAccessibility(control))
-    .map(getAccessibleName);
-}

@@ -129,7 +129,7 @@ export async function applyMovementChange(
   });
 }
 
-export async function listBatchMovementIds(transaction: Transaction, batchId: Id): Promise<Id[]> {
+async function listBatchMovementIds(transaction: Transaction, batchId: Id): Promise<Id[]> {
   const rows = await transaction.getAll<{ id: Id }>(
     'SELECT CAST(id AS TEXT) AS id FROM movements WHERE batch_id = ?',
     [batchId],

@@ -34,7 +34,7 @@ export interface HistoryPage<Entry> {
 }
 
 /** Selects MovementEntry rows. Conditions refer to the movement as `movements`. */
-export const SELECT_MOVEMENT_ENTRIES = `
+const SELECT_MOVEMENT_ENTRIES = `
   SELECT CAST(movements.id AS TEXT) AS id, CAST(batch_id AS TEXT) AS batchId, type,
     CAST(shop_id AS TEXT) AS shopId, CAST(product_id AS TEXT) AS productId, quantity,
     unit_price AS unitPrice, unit_cost AS unitCost,
@@ -65,7 +65,7 @@ function buildCondition({ type, shopId, productId, range }: MovementFilter, curs
 }
 
 /** Builds a page from a query that fetched one row more than `pageSize`. */
-export function toHistoryPage<Entry extends HistoryCursor>(
+function toHistoryPage<Entry extends HistoryCursor>(
   rows: Entry[],
   pageSize: number,
 ): HistoryPage<Entry> {

@@ -9,8 +9,6 @@ import { getStockTotals } from '../repos/stock';
 
 const LATEST_MOVEMENT_COUNT = 5;
 
-export type HomeSummary = Awaited<ReturnType<typeof getHomeSummary>>;
-
 /** The part of Home that shows first. */
 export async function getHomeSummary(executor: SqlExecutor, today: IsoDate) {
   const recordCounts = await executor.getOne<{ shopCount: number; productCount: number }>(

@@ -49,7 +49,7 @@ export function roundQuotient(numerator, denominator) {
   return Math.sign(numerator) * Math.floor((2 * Math.abs(numerator) + denominator) / (2 * denominator)) + 0;
 }
 
-export function getShopSales(ledger, shopId, { from, to }) {
+function getShopSales(ledger, shopId, { from, to }) {
   const movements = ledger.movements.filter(
     (movement) => movement.shopId === shopId && movement.date >= from && movement.date <= to,
   );
