@@ -10,7 +10,6 @@ import { AMOUNT_TYPES, DATE_ORDERS, IMPORT_KINDS, type ImportAnswers } from '@/l
 import { assertImportFileSize } from '@/lib/import/files/read-file';
 import type { ImportFile } from '@/lib/import/files/sheet';
 import type { ImportPlan } from '@/lib/import/plan';
-import { calculatePlanTotals } from '@/lib/import/plan-totals';
 import { createNameIndex } from '@/lib/import/planning/catalog-index';
 import type { Id } from '@/lib/model';
 
@@ -51,7 +50,7 @@ async function loadFile(
 }
 
 function summarizePlan(plan: ImportPlan, { sheets }: ImportFile) {
-  const { unitsSold, revenue } = calculatePlanTotals(plan);
+  const { unitsSold, revenue } = plan.totals;
   const countRows = (rowsByKey: Map<string, unknown[]>) =>
     Object.fromEntries([...rowsByKey].map(([key, rows]) => [key, rows.length]));
   return {

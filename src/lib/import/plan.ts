@@ -7,11 +7,13 @@ import type {
   Id,
   MinorUnits,
   MovementInput,
+  MovementType,
   PriceSnapshot,
   ProductInput,
   ShopInput,
   StockKey,
 } from '../model';
+import type { SalesTotals } from '../money';
 import type { AmountType, DateOrder, ImportAnswers, ImportKind, ImportProfile } from './answers';
 import type { Field } from './columns/fields';
 import type { TableLayout } from './columns/layout';
@@ -135,12 +137,24 @@ export interface CellFormat {
   amountType: AmountType;
 }
 
+interface MovementTypeTotal {
+  type: MovementType;
+  unitCount: number;
+}
+
+export interface PlanTotals extends SalesTotals {
+  sellerShare: MinorUnits;
+  /** The types that the plan writes. */
+  types: MovementTypeTotal[];
+}
+
 /** The preview of an import, and exactly what committing it writes. */
 export interface ImportPlan extends PlannedChanges {
   kind: ImportKind;
   shopId: Id | null;
   layout: TableLayout;
   cellFormat: CellFormat;
+  totals: PlanTotals;
   questions: ImportQuestion[];
   /** An open question decides how cells are read, so the plan's dates and amounts may still change. */
   isProvisional: boolean;

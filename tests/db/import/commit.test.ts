@@ -1,7 +1,6 @@
 import { markImportPaid, undoImport } from '@/db/import/commit-import';
 import { listProducts } from '@/db/repos/products';
 import { InsufficientStockError, OperationCancelledError } from '@/lib/errors';
-import { calculatePlanTotals } from '@/lib/import/plan-totals';
 
 import {
   buildDatedReport,
@@ -33,7 +32,7 @@ describe('committing', () => {
   it('writes the totals that were previewed', async () => {
     const database = await openCatalogDatabase();
     const plan = await runImport(database, 'movements', readFixture('movements.csv'));
-    const { types, sellerShare, ...salesTotals } = calculatePlanTotals(plan);
+    const { types, sellerShare, ...salesTotals } = plan.totals;
     expect(await getTotals(database)).toMatchObject({ ...salesTotals, receivableBalance: sellerShare });
   });
 

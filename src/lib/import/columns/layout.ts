@@ -1,3 +1,5 @@
+import { colToLetter } from 'hucre/xlsx';
+
 import { findMaxBy } from '../../collections';
 import type { ImportAnswers, ImportKind, ImportProfile } from '../answers';
 import { parseMovementType } from '../cells/keywords';
@@ -115,4 +117,19 @@ export function toProfileHeaderKeys({ mapping, headerKeys }: TableLayout): Impor
   return Object.fromEntries(
     entries.map(([field, indexes]) => [field, indexes.map((index) => headerKeys[index] ?? '')]),
   );
+}
+
+/** Returns a column's header or, if it has none, its spreadsheet letters. */
+export function getColumnName({ headers }: TableLayout, index: number): string {
+  return headers[index] || colToLetter(index);
+}
+
+/** Names the columns of `field`, or returns null when it is unmapped. */
+export function getMappedHeader(layout: TableLayout, field: Field): string | null {
+  return layout.mapping[field]?.map((index) => getColumnName(layout, index)).join(', ') || null;
+}
+
+export function listIgnoredHeaders({ headers, mapping }: TableLayout): string[] {
+  const mappedIndexes = Object.values(mapping).flat();
+  return headers.filter((header, index) => header !== '' && !mappedIndexes.includes(index));
 }

@@ -7,6 +7,7 @@ import { type Field, isMapped, listMissingFields } from '../columns/fields';
 import { detectLayout, type TableLayout, toProfileHeaderKeys } from '../columns/layout';
 import { type Cell, isFilledCell } from '../files/sheet';
 import type { ImportPlan, ImportQuestion, ImportRequest, PlannedChanges, SkippedRow } from '../plan';
+import { calculatePlanTotals } from '../plan-summary';
 import type { StoredRecords } from '../stored-records';
 import { planMovements } from './plan-movements';
 import { planOpeningStock } from './plan-opening-stock';
@@ -124,17 +125,17 @@ export async function buildImportPlan(
     unmatchedItems: [],
     notices: new Map(),
   };
-  const changes = unresolvedFields.length > 0 ? {} : await PLANNERS[kind](context);
+  const changes = { ...NO_CHANGES, ...(unresolvedFields.length === 0 && (await PLANNERS[kind](context))) };
 
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   const isProvisional = context.questions.some((question) => FORMAT_QUESTIONS.includes(question.type));
   return {
-    ...NO_CHANGES,
     ...changes,
     kind,
     shopId: request.shopId ?? null,
     layout,
     cellFormat,
+    totals: calculatePlanTotals(changes.movements),
     questions: listQuestions(context, isProvisional),
     isProvisional,
     skippedRows,

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { toProductOption, toShopOption } from '@/components/movements/catalog-options';
+import { ButtonRow } from '@/components/ui/button-row';
+import type { Option } from '@/components/ui/option-row';
+import { OptionSheet } from '@/components/ui/option-sheet';
+import { useFormatter } from '@/context/settings-context';
+import { AMOUNT_TYPES, DATE_ORDERS } from '@/lib/import/answers';
+import { parseDateCell } from '@/lib/import/cells/dates';
+import { getMappedHeader } from '@/lib/import/columns/layout';
+import type { UnmatchedItem } from '@/lib/import/plan';
+import type { Id } from '@/lib/model';
+
+import { type AnswerSheetRequest, usePreview } from './preview-context';
+
+export const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' } as const;
+
+function MatchSheet({ item, onClose }: { item: UnmatchedItem; onClose(): void }) {
+  const { t } = useTranslation();
+  const { catalog, answers, applyAnswers } = usePreview();
+  const isShop = item.recordType === 'shop';
+
+  function chooseRecord(recordId: Id | null): void {
+    const field = isShop ? 'shopMatches' : 'productMatches';
+    onClose();
+    applyAnswers({ [field]: { ...answers[field], [item.key]: recordId } });
+  }
+
+  function openNewRecord(): void {
+    onClose();
+    router.navigate(isShop ? '/shops/new' : '/products/new');
+  }
+
+  return (
+    <OptionSheet
+      title={t('import.items.matchTitle', { label: item.label })}
+      role="radio"
+      options={isShop ? catalog.shops.map(toShopOption) : catalog.products.map(toProductOption)}
+      selectedValues={item.recordId === null ? [] : [item.recordId]}
+      onPressOption={chooseRecord}
+      onClose={onClose}
+      footer={
+        <ButtonRow
+          buttons={[
+            {
+              label: t(`import.items.${item.recordType}.add`),
+              icon: 'add',
+              variant: 'secondary',
+              onPress: openNewRecord,
+            },
+            {
+              label: t('import.actions.skipRows', { count: item.rowNumbers.length }),
+              variant: 'plain',
+              onPress: () => chooseRecord(null),
+            },
+          ]}
+        />
+      }
+    />
+  );
+}
+
+export function AnswerSheet({ request, onClose }: { request: AnswerSheetRequest; onClose(): void }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { plan, applyAnswers } = usePreview();
+  if (request.name === 'match') return <MatchSheet item={request.item} onClose={onClose} />;
+
+  const { name } = request;
+  const dateQuestion = plan.questions.find((question) => question.type === 'dateOrder');
+
+  function listOptions(): Option<string>[] {
+    switch (name) {
+      case 'dateOrder':
+        return (dateQuestion?.orders ?? DATE_ORDERS).map((value) => {
+          const date = dateQuestion && parseDateCell(dateQuestion.example, value);
+          const description = date
+            ? `${dateQuestion.example} → ${formatDate(date, 'longWithYear')}`
+            : undefined;
+          return { value, label: t(`import.dateOrders.${value}`), description };
+        });
+      case 'decimalSeparator':
+        return (['.', ','] as const).map((value) => ({
+          value,
+          label: t(`import.separators.${SEPARATOR_NAMES[value]}.title`),
+          description: t(`import.separators.${SEPARATOR_NAMES[value]}.description`),
+        }));
+      case 'amountType':
+        return AMOUNT_TYPES.map((value) => ({
+          value,
+          label: t(`import.amountTypes.${value}.title`),
+          description: t(`import.amountTypes.${value}.description`),
+        }));
+    }
+  }
+
+  const selectedValue = plan.cellFormat[name];
+  return (
+    <OptionSheet
+      title={
+        name === 'amountType'
+          ? t('import.questions.amountType', { header: getMappedHeader(plan.layout, 'amount') })
+          : t(`import.reading.${name}`)
+      }
+      role="radio"
+      options={listOptions()}
+      selectedValues={selectedValue === null ? [] : [selectedValue]}
+      onPressOption={(value) => {
+        onClose();
+        applyAnswers({ [name]: value });
+      }}
+      onClose={onClose}
+    />
+  );
+}
