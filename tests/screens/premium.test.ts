@@ -86,7 +86,7 @@ describe('Paywall', () => {
 
   test('shows a loading state until a slow store lists its offers', async () => {
     await openPaywall('slow');
-    expect(screen.getByText('Getting prices from the store…')).toBeOnTheScreen();
+    expect(screen.getByText('Getting prices from the app store…')).toBeOnTheScreen();
 
     await advanceTime(SLOW_BILLING_DELAY_MS);
 
@@ -97,7 +97,7 @@ describe('Paywall', () => {
     await openPaywall();
     app.services.billing.setMode('slow');
     await tap(BUY_YEARLY);
-    expect(getControl('Waiting for the store…')).toBeBusy();
+    expect(getControl('Waiting for the app store…')).toBeBusy();
     await tap('Close');
 
     await advanceTime(SLOW_BILLING_DELAY_MS);
@@ -128,7 +128,7 @@ describe('Paywall', () => {
 
     await tap(BUY_YEARLY);
 
-    expect(screen.getByText(/The store declined/)).toBeOnTheScreen();
+    expect(screen.getByText(/The app store declined/)).toBeOnTheScreen();
     expect(await isPremiumCached()).toBe(false);
   });
 
@@ -168,7 +168,7 @@ describe('Paywall', () => {
 
     await tap('Restore purchases');
 
-    expect(screen.getByText('This store account has no active subscription.')).toBeOnTheScreen();
+    expect(screen.getByText('This app store account has no active subscription.')).toBeOnTheScreen();
   });
 
   test.each([
@@ -282,7 +282,7 @@ describe('cached status', () => {
 
     await app.launch('/settings');
 
-    expect(screen.getByText('Active. Your store account shows the renewal date.')).toBeOnTheScreen();
+    expect(screen.getByText('Active. Your app store account shows the renewal date.')).toBeOnTheScreen();
   });
 
   test('picks up a renewal at launch', async () => {

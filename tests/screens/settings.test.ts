@@ -116,6 +116,15 @@ describe('currency', () => {
     expect(screen.getByText('฿1,250.000')).toBeOnTheScreen();
   });
 
+  test('saves a suggested symbol', async () => {
+    await app.launch('/settings/currency');
+
+    await tap('¥');
+    await tap('Save');
+
+    expect((await getSettings(app.database)).currencySymbol).toBe('¥');
+  });
+
   test('keeps the value of sales on Home when the decimals change', async () => {
     const shelf = await addStockedShelf(app.database);
     await addMovements(app.database, { type: 'sale', ...shelf, quantity: 1 });

@@ -21,7 +21,12 @@ function createUpdateScene(mode: string): Scene {
 export default [
   { name: 'settings', url: '/settings', data: 'empty', height: SETTINGS_HEIGHT },
   { name: 'settings-free', url: '/settings', data: 'empty', plan: 'free' },
-  { name: 'settings-lapsed', url: '/settings', data: 'empty', plan: 'lapsed' },
+  {
+    name: 'settings-lapsed',
+    url: '/settings',
+    data: 'empty',
+    prepare: (app) => app.callControl('updateSettings', { premiumActive: false }),
+  },
   { name: 'settings-grace', url: '/settings', data: 'empty', prepare: expireYesterday },
   {
     name: 'settings-offline',

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { FormFooter } from '@/components/forms/form-footer';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Card } from '@/components/ui/card';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { FittedText } from '@/components/ui/fitted-text';
 import { HeroCard } from '@/components/ui/hero-card';
@@ -21,6 +22,9 @@ import { useChangeCurrencyMutation } from '@/hooks/use-settings-mutations';
 import { formatExampleAmount } from '@/lib/format-example';
 import { currencySchema } from '@/lib/schemas/currency';
 
+// Few keyboards have all of these.
+const COMMON_SYMBOLS = ['$', '฿', '¥', '€', '£'];
+
 const DECIMAL_OPTIONS = Array.from({ length: MAX_CURRENCY_DECIMALS + 1 }, (_, decimals) => ({
   value: decimals,
   label: String(decimals),
@@ -31,11 +35,11 @@ export default function CurrencyScreen() {
   const { currencySymbol, currencyDecimals } = useSettings();
   const notifySaved = useNotifySaved();
   const { mutateAsync: saveCurrency } = useChangeCurrencyMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(currencySchema),
     defaultValues: { currencySymbol, currencyDecimals },
   });
-  const typedSymbol = useWatch({ control, name: 'currencySymbol' });
+  const typedSymbol = useWatch({ control, name: 'currencySymbol' }).trim();
   const { field: decimalsField } = useController({ control, name: 'currencyDecimals' });
   const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
     formState.isDirty,
@@ -68,7 +72,7 @@ export default function CurrencyScreen() {
             </Text>
             <FittedText variant="display" color="onHero">
               {formatExampleAmount({
-                currencySymbol: typedSymbol.trim(),
+                currencySymbol: typedSymbol,
                 currencyDecimals: decimalsField.value,
               })}
             </FittedText>
@@ -84,6 +88,20 @@ export default function CurrencyScreen() {
             label={t('currency.symbol')}
             hint={t('currency.symbolHint')}
           />
+          <ChipRow>
+            {COMMON_SYMBOLS.map((symbol) => (
+              <Chip
+                key={symbol}
+                label={symbol}
+                isSelected={symbol === typedSymbol}
+                onPress={() =>
+                  setValue('currencySymbol', symbol, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            ))}
+          </ChipRow>
+        </Card>
+        <Card>
           <Field label={t('currency.decimals')} hint={t('currency.decimalsHint')}>
             <SegmentedControl
               label={t('currency.decimals')}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '@/components/settings/settings-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
@@ -46,7 +45,7 @@ export default function EraseScreen() {
   return (
     <Screen title={t('settings.erase.title')} leading="close" footer={footer}>
       <ScrollContent>
-        <EmptyState icon="warning-outline" tone="red" title={t('settings.erase.headline')} />
+        <Notice kind="warning" message={t('settings.erase.warning')} />
         <RowGroup>
           <SettingsRow
             icon="trash-outline"
@@ -70,6 +69,12 @@ export default function EraseScreen() {
             autoCapitalize="characters"
           />
         </Card>
+        <Button
+          label={t('settings.erase.backUpFirst')}
+          icon="archive-outline"
+          variant="secondary"
+          onPress={() => router.navigate('/data')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { HeroMessage } from '@/components/ui/hero-message';
@@ -18,6 +19,9 @@ import { LIMIT_VALUES } from './limit-values';
 import { OfferList } from './offer-list';
 import { PaywallLinks } from './paywall-links';
 
+/** Below this height the plans come before the benefits, so that the footer hides neither plan. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
 interface OffersScreenProps {
   reason: PremiumReason;
   onPurchasePending(): void;
@@ -34,6 +38,7 @@ export function OffersScreen({ reason, onPurchasePending }: OffersScreenProps) {
   const { runAction, isRunning } = useActionRunner((error) =>
     setNotice({ kind: 'error', message: getErrorMessage(error) }),
   );
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const offer = chosenOffer ?? offersQuery.data?.[0];
 
   async function buySelectedOffer(): Promise<void> {
@@ -74,8 +79,9 @@ export function OffersScreen({ reason, onPurchasePending }: OffersScreenProps) {
           title={t(`premium.reasons.${reason}.title`)}
           message={t(`premium.reasons.${reason}.message`, LIMIT_VALUES)}
         />
-        <BenefitList />
+        {!isShortWindow && <BenefitList />}
         <OfferList query={offersQuery} selectedOffer={offer} onSelect={setChosenOffer} />
+        {isShortWindow && <BenefitList />}
         <Text variant="caption" color="secondaryText" align="center">
           {t('premium.renewalTerms')}
         </Text>

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ButtonProps } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
+import { HeroButton } from '@/components/ui/hero-button';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -67,19 +66,6 @@ export function PremiumCard() {
     notifySaved(t('premium.refreshed'));
   }
 
-  const upgradeButton: ButtonProps = {
-    label: t('premium.upgrade'),
-    variant: 'secondary',
-    onPress: () => router.navigate('/paywall?reason=upgrade'),
-  };
-  const refreshButton: ButtonProps = {
-    label: t('premium.refresh'),
-    icon: 'refresh',
-    variant: 'plain',
-    isLoading: isRunning,
-    onPress: () => runAction(refreshAndNotify),
-  };
-
   return (
     <>
       <HeroCard>
@@ -99,7 +85,21 @@ export function PremiumCard() {
             </Text>
           )}
         </Column>
-        <ButtonRow buttons={isPremium ? [refreshButton] : [upgradeButton, refreshButton]} />
+        <Row style={styles.buttons}>
+          {!isPremium && (
+            <HeroButton
+              label={t('premium.upgrade')}
+              isPrimary
+              onPress={() => router.navigate('/paywall?reason=upgrade')}
+            />
+          )}
+          <HeroButton
+            label={t('premium.refresh')}
+            icon="refresh"
+            isLoading={isRunning}
+            onPress={() => runAction(refreshAndNotify)}
+          />
+        </Row>
       </HeroCard>
       {error !== null && <Notice kind="error" message={getErrorMessage(error)} />}
     </>
@@ -108,4 +108,5 @@ export function PremiumCard() {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  buttons: { flexWrap: 'wrap' },
 });

@@ -33,7 +33,8 @@ export default {
   version: 'Tallyshelf {{version}}',
   erase: {
     title: 'Erase all data',
-    headline: 'This cannot be undone',
+    warning: 'This cannot be undone. Only a backup can bring your records back.',
+    backUpFirst: 'Back up first',
     erased: 'Erased',
     erasedDetail: 'Every shop, product, movement, payment and visit, and the safety copy from a restore',
     kept: 'Kept',

@@ -6,7 +6,7 @@ export default {
   failed: 'The check failed. Check your internet connection and try again.',
   ready: 'An update is ready',
   readyMessage:
-    'Restart to use it now, or it starts the next time you open Tallyshelf. Your records are kept, but a form that you have not saved is not.',
+    'Restart now, or get it the next time Tallyshelf starts. Your records are safe, but anything unsaved is lost in a restart.',
   restart: 'Restart',
   later: 'Later',
   restartFailedTitle: 'Tallyshelf could not restart',

@@ -33,7 +33,8 @@ export default {
   version: 'Tallyshelf {{version}}',
   erase: {
     title: '清除所有数据',
-    headline: '此操作无法撤销',
+    warning: '此操作无法撤销。只有备份才能找回记录。',
+    backUpFirst: '先备份',
     erased: '将清除',
     erasedDetail: '所有店铺、商品、流水、收款和巡店记录，以及恢复前的安全副本',
     kept: '将保留',
