@@ -72,6 +72,12 @@ describe('an adjustment', () => {
     expect(getVisibleText()).toContain(`34 days | ${expectedBalance}`);
   });
 
+  it('reports a missing reason together with a missing amount', async () => {
+    await typeInto('Amount', '');
+    await tap('Save');
+    expect(getVisibleText()).toMatch(/Enter an amount .* Say what this is for/);
+  });
+
   it('needs a reason', async () => {
     await tap('Save');
     expect(getVisibleText()).toContain('Say what this is for');

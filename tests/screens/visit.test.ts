@@ -38,6 +38,15 @@ describe('counting', () => {
     expect(getInput('Fig candle to refill').props.value).toBe('9');
   });
 
+  it('updates its own refill when refilling what sold after a recount', async () => {
+    await openVisit();
+    await typeCount('4');
+    await tap('Refill what sold');
+    await typeCount('8');
+    await tap('Refill what sold');
+    expect(getInput('Fig candle to refill').props.value).toBe('2');
+  });
+
   it("applies the losses, returns and price from a row's menu", async () => {
     await openVisit();
     await typeCount('4');

@@ -18,6 +18,7 @@ async function countShelf(app: PreviewApp): Promise<void> {
 async function reviewVisit(app: PreviewApp, fillSheet = countShelf): Promise<void> {
   await fillSheet(app);
   await app.tap(app.t('visits.review.open'));
+  await app.waitForText(app.t('visits.review.save'));
 }
 
 async function saveVisit(app: PreviewApp): Promise<void> {
@@ -34,6 +35,17 @@ async function searchSheet({ t, tap, typeInto }: PreviewApp, text: string): Prom
   await typeInto(t('visits.searchPlaceholder'), text);
 }
 
+async function deliverAfterCounting(app: PreviewApp): Promise<void> {
+  const { t, tap } = app;
+  await countShelf(app);
+  await app.callControl('navigate', '/movements/new?shopId=1&type=restock');
+  await tap(t('movements.form.addProducts'));
+  await tap('Amber candle');
+  await tap(t('movements.picker.add', { count: 1 }));
+  await tap(t('movements.save.restock'));
+  await app.waitForText(t('visits.confirmCount'));
+}
+
 export default [
   { name: 'visit', url: VISIT, prepare: countShelf },
   { name: 'visit-loading', url: VISIT, modes: { sqlite: 'stallReads' } },
@@ -47,9 +59,11 @@ export default [
   {
     name: 'visit-problems',
     url: VISIT,
-    prepare: (app) => reviewVisit(app, () => fillCells(app, ['30', '', '1.5', '', '', '500'])),
+    prepare: (app) =>
+      fillCells(app, ['30', '', '1.5', '', '', '500']).then(() => app.tap(app.t('visits.review.open'))),
   },
   { name: 'visit-draft-failed', url: VISIT, modes: { sqlite: 'failWrites' }, prepare: countShelf },
+  { name: 'visit-stale', url: VISIT, prepare: deliverAfterCounting },
   { name: 'visit-row-menu', url: VISIT, prepare: openFirstMenu },
   {
     name: 'visit-surplus',

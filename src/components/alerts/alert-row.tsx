@@ -45,7 +45,7 @@ function describeAlert(alert: Alert, t: TFunction, { formatMoney }: Formatter): 
         title: t('alerts.overdueBalance', { shop: alert.shopName }),
         subtitle: joinParts([
           formatMoney(alert.balance),
-          t('payments.oldestUnpaid', { count: alert.unpaidDayCount }),
+          t('payments.oldestUnpaidShort', { count: alert.unpaidDayCount }),
         ]),
         href: `/shops/${alert.shopId}/statement`,
       };

@@ -2,7 +2,6 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormAmountField, FormTextField } from '@/components/forms/form-text-field';
-import { Columns } from '@/components/ui/columns';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -51,14 +50,14 @@ export function PaymentFields({ control, onKindChange }: PaymentFieldsProps) {
           />
         </Field>
       )}
-      <Columns minColumnWidth={140}>
-        <FormAmountField
-          control={control}
-          name="amount"
-          label={t(isAdjustment ? 'columns.amount' : 'payments.amountReceived')}
-        />
-        <DateField label={t('common.date')} value={date.value} onChange={date.onChange} />
-      </Columns>
+
+      <FormAmountField
+        control={control}
+        name="amount"
+        label={t(isAdjustment ? 'columns.amount' : 'payments.amountReceived')}
+      />
+      <DateField label={t('common.date')} value={date.value} onChange={date.onChange} />
+
       <FormTextField
         control={control}
         name="note"

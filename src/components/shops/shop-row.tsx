@@ -27,7 +27,7 @@ export function ShopRow({ shop }: { shop: ShopSummary }) {
     <ListRow
       leading={<InitialsTile id={shop.id} name={shop.name} />}
       title={shop.name}
-      subtitle={joinParts([description, unpaidAge?.label], '\n')}
+      subtitle={joinParts([description, unpaidAge?.shortLabel], '\n')}
       value={formatMoney(shop.stockValue)}
       detail={getBalanceDetail()}
       onPress={() => router.navigate(`/shops/${shop.id}`)}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useControlStyle } from '@/components/ui/field';
 import { Input, type InputProps } from '@/components/ui/input';
 import { MIN_TARGET_SIZE, TEXT_VARIANTS } from '@/constants/theme';
+import { useTheme } from '@/context/appearance-context';
 
 const CELL_WIDTH = 56;
 const MAX_LARGE_DIGIT_COUNT = 4;
@@ -21,9 +22,18 @@ interface QuantityCellProps extends InputProps {
 /** iOS's number pad has no return key, so React Native puts one above it for `returnKeyType`. */
 export function QuantityCell({ isInvalid, ...props }: QuantityCellProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const { colors } = useTheme();
+  const isBlank = props.value === '' && !isFocused;
   const variant = props.value.length > MAX_LARGE_DIGIT_COUNT ? 'label' : 'subheading';
   return (
-    <View style={[useControlStyle({ isFocused, isInvalid }), styles.cell, { width: useCellWidth() }]}>
+    <View
+      style={[
+        useControlStyle({ isFocused, isInvalid }),
+        styles.cell,
+        { width: useCellWidth() },
+        isBlank && { backgroundColor: colors.inset },
+      ]}
+    >
       <Input
         {...props}
         keyboardType="number-pad"

@@ -65,19 +65,22 @@ export function createTypedPaymentAmountField(numberFormat: NumberFormat) {
 }
 
 export function createPaymentFormSchema(numberFormat: NumberFormat) {
-  return z
-    .object({
-      kind: z.enum(PAYMENT_KINDS),
-      direction: z.enum(ADJUSTMENT_DIRECTIONS),
-      amount: createTypedPaymentAmountField(numberFormat),
-      date: dateField,
-      note: noteField,
-    })
-    .refine(hasRequiredNote, NOTE_REQUIRED)
-    .transform(({ direction, ...payment }) => ({
-      ...payment,
-      amount: toSignedAmount({ ...payment, direction }),
-    }));
+  return (
+    z
+      .object({
+        kind: z.enum(PAYMENT_KINDS),
+        direction: z.enum(ADJUSTMENT_DIRECTIONS),
+        amount: createTypedPaymentAmountField(numberFormat),
+        date: dateField,
+        note: noteField,
+      })
+      // `when` reports a missing note together with an invalid amount.
+      .refine(hasRequiredNote, { ...NOTE_REQUIRED, when: () => true })
+      .transform(({ direction, ...payment }) => ({
+        ...payment,
+        amount: toSignedAmount({ ...payment, direction }),
+      }))
+  );
 }
 
 export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;

@@ -9,6 +9,8 @@ export type VisitCell = 'count' | 'refill';
 interface CellState {
   text: string;
   errorCode: ValidationCode | null;
+  /** Whether "Refill what sold" filled the cell, and so may fill it again. */
+  isSuggested?: boolean;
 }
 
 export interface VisitRow extends Record<VisitCell, CellState> {
@@ -29,8 +31,12 @@ export function createVisitRow(product: VisitProduct, entry = createEmptyEntry(p
   };
 }
 
-export function withRefillQuantity(row: VisitRow, refillQuantity: number): VisitRow {
-  return { ...row, entry: { ...row.entry, refillQuantity }, refill: formatCell(refillQuantity || null) };
+export function withSuggestedRefill(row: VisitRow, refillQuantity: number): VisitRow {
+  return {
+    ...row,
+    entry: { ...row.entry, refillQuantity },
+    refill: { ...formatCell(refillQuantity || null), isSuggested: true },
+  };
 }
 
 export function withCellText(

@@ -2,7 +2,7 @@ import { indexBy } from '../collections';
 import type { Id } from '../model';
 import { findEntryProblem, suggestRefillQuantity } from './lines';
 import { isEmptyEntry, type VisitEntry, type VisitProduct, type VisitSheet } from './model';
-import { createVisitRow, type VisitRow, withRefillQuantity } from './rows';
+import { createVisitRow, type VisitRow, withSuggestedRefill } from './rows';
 
 export type VisitStore = ReturnType<typeof createVisitStore>;
 
@@ -58,11 +58,13 @@ export function createVisitStore(sheet: VisitSheet) {
       setRows(products.filter((product) => productIds.includes(product.productId)).map(getRow));
     },
 
-    /** Fills the empty refill cells only, so that a typed refill stays. */
+    /** A typed refill stays as it is. */
     refillSoldUnits(): void {
-      const rows = listedRows.filter((row) => row.refill.text === '' && row.entry.countedQuantity !== null);
+      const rows = listedRows.filter(
+        (row) => row.refill.isSuggested || (row.refill.text === '' && row.entry.countedQuantity !== null),
+      );
       setRows(
-        rows.map((row) => withRefillQuantity(row, suggestRefillQuantity(shop, row.product, row.entry))),
+        rows.map((row) => withSuggestedRefill(row, suggestRefillQuantity(shop, row.product, row.entry))),
       );
     },
 
