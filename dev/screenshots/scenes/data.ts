@@ -56,8 +56,11 @@ export default [
     url: '/reports',
     height: 1900,
     async prepare(app) {
+      const plot = app.page.getByTestId('revenue-plot');
+      const previousPlot = await plot.elementHandle();
       await choosePeriod(app, 'lastMonth');
-      await app.page.getByTestId('revenue-plot').click();
+      await previousPlot?.waitForElementState('hidden');
+      await plot.click();
     },
   },
   { name: 'reports-one-day', url: '/reports', data: 'extreme', prepare: (app) => showCustomRange(app, 1) },

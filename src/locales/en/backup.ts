@@ -1,6 +1,6 @@
 export default {
-  title: 'Data and backup',
-  subtitle: 'Back up, restore, import and export',
+  title: 'Backup and restore',
+  subtitle: 'Keep your records safe',
   fileName: 'Backup',
   restored: 'Records restored',
   create: {

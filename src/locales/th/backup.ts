@@ -1,6 +1,6 @@
 export default {
-  title: 'ข้อมูลและการสำรอง',
-  subtitle: 'สำรอง กู้คืน นำเข้า และส่งออก',
+  title: 'สำรองและกู้คืนข้อมูล',
+  subtitle: 'เก็บข้อมูลของคุณให้ปลอดภัย',
   fileName: 'ไฟล์สำรอง',
   restored: 'กู้คืนข้อมูลแล้ว',
   create: {
@@ -30,7 +30,7 @@ export default {
   },
   preview: {
     title: 'ตรวจไฟล์สำรอง',
-    createdAt: 'สร้างเมื่อ {{date}} {{time}} น.',
+    createdAt: 'สร้างเมื่อ {{date}} {{time}} น.',
     onPhone: 'ในเครื่อง',
     inBackup: 'ในไฟล์',
     currency: 'สกุลเงิน',

@@ -1,6 +1,6 @@
 export default {
-  title: '数据与备份',
-  subtitle: '备份、恢复、导入和导出',
+  title: '备份与恢复',
+  subtitle: '妥善保管你的记录',
   fileName: '备份',
   restored: '记录已恢复',
   create: {
