@@ -200,7 +200,7 @@ describe('the draft', () => {
   it('saves a stale count once it is confirmed', async () => {
     await deliverMore();
     await openVisit();
-    await tap('The count is still right');
+    await tap('The shelf has this many now');
     await reviewAndSaveVisit();
     expect(await getStock()).toBe(0);
   });

@@ -1,7 +1,7 @@
 import type { Scene } from '../scene';
 
 export default [
-  { name: 'shop-detail', url: '/shops/1' },
+  { name: 'shop-detail', url: '/shops/1', prepare: (app) => app.waitForText(app.t('visits.start')) },
   { name: 'shop-detail-history', url: '/shops/1', prepare: (app) => app.tap(app.t('common.view.history')) },
   { name: 'shop-detail-extreme', url: '/shops/1', data: 'extreme' },
   { name: 'shop-detail-archived', url: '/shops/7' },

@@ -80,7 +80,7 @@ export default {
     },
   },
   explainSurplus: 'Choose a reason',
-  confirmCount: 'The count is still right',
+  confirmCount: 'The shelf has this many now',
   problems: {
     staleCount: 'Expected stock changed from {{previous, number}} to {{expected, number}} after you counted',
     lossExceedsShelf: 'More is lost than the shop held',

@@ -80,7 +80,7 @@ export default {
     },
   },
   explainSurplus: 'เลือกสาเหตุ',
-  confirmCount: 'จำนวนที่นับยังถูกต้อง',
+  confirmCount: 'ตอนนี้บนชั้นมีเท่านี้',
   problems: {
     staleCount: 'จำนวนที่ควรมีเปลี่ยนจาก {{previous, number}} เป็น {{expected, number}} หลังจากที่นับ',
     lossExceedsShelf: 'ของเสีย/สูญหายมากกว่าที่ร้านมี',

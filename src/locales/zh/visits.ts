@@ -79,7 +79,7 @@ export default {
     },
   },
   explainSurplus: '选择原因',
-  confirmCount: '数量仍然正确',
+  confirmCount: '货架上现在就是这么多',
   problems: {
     staleCount: '盘点后应有数量由 {{previous, number}} 变为 {{expected, number}}',
     lossExceedsShelf: '报损数量超过了在店库存',
