@@ -60,7 +60,7 @@ export function useImportFlow() {
   const { progress, runWithProgress, cancelOperation } = useProgress();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { runAction, isRunning } = useActionRunner((error) => setErrorMessage(getErrorMessage(error)));
+  const { runAction } = useActionRunner((error) => setErrorMessage(getErrorMessage(error)));
   const commitMutation = useDatabaseMutation({
     tables: IMPORT_TABLES,
     write: (transaction, plan: ImportPlan, context) =>
@@ -123,7 +123,6 @@ export function useImportFlow() {
   return {
     step,
     errorMessage,
-    isRunning,
     isCommitting: commitMutation.isPending,
     progress,
     cancelOperation,

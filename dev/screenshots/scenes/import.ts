@@ -118,7 +118,7 @@ export default [
       tap(t('import.questions.decimalSeparator', { example: '1.250' })),
     ),
   },
-  { name: 'import-ready', url: SALES_URL, prepare: previewCleanReport, height: 1150 },
+  { name: 'import-ready', url: SALES_URL, prepare: previewCleanReport, height: 1000 },
   { name: 'import-faults', url: SALES_URL, prepare: previewFaults },
   {
     name: 'import-invalid-rows',

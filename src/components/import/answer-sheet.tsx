@@ -5,16 +5,28 @@ import { toProductOption, toShopOption } from '@/components/movements/catalog-op
 import { ButtonRow } from '@/components/ui/button-row';
 import type { Option } from '@/components/ui/option-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
+import { MAX_CURRENCY_DECIMALS } from '@/constants/limits';
 import { useFormatter } from '@/context/settings-context';
+import { type DecimalSeparator, formatScaledDecimal } from '@/lib/decimal';
 import { AMOUNT_TYPES, DATE_ORDERS } from '@/lib/import/answers';
 import { parseDateCell } from '@/lib/import/cells/dates';
+import { parseNumberCell } from '@/lib/import/cells/numbers';
 import { getMappedHeader } from '@/lib/import/columns/layout';
 import type { UnmatchedItem } from '@/lib/import/plan';
 import type { Id } from '@/lib/model';
+import { joinParts } from '@/lib/text';
 
 import { type AnswerSheetRequest, usePreview } from './preview-context';
 
 export const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' } as const;
+
+/** Shows the number that `example` is under `separator`, with no grouping that could be misread in turn. */
+function describeReading(example: string, separator: DecimalSeparator): string | null {
+  const result = parseNumberCell(example, 'amount', MAX_CURRENCY_DECIMALS, separator);
+  return result.ok
+    ? `${example} → ${Number(formatScaledDecimal(result.value, MAX_CURRENCY_DECIMALS))}`
+    : null;
+}
 
 function MatchSheet({ item, onClose }: { item: UnmatchedItem; onClose(): void }) {
   const { t } = useTranslation();
@@ -70,6 +82,8 @@ export function AnswerSheet({ request, onClose }: { request: AnswerSheetRequest;
   const { name } = request;
   const dateQuestion = plan.questions.find((question) => question.type === 'dateOrder');
 
+  const separatorQuestion = plan.questions.find((question) => question.type === 'decimalSeparator');
+
   function listOptions(): Option<string>[] {
     switch (name) {
       case 'dateOrder':
@@ -84,7 +98,10 @@ export function AnswerSheet({ request, onClose }: { request: AnswerSheetRequest;
         return (['.', ','] as const).map((value) => ({
           value,
           label: t(`import.separators.${SEPARATOR_NAMES[value]}.title`),
-          description: t(`import.separators.${SEPARATOR_NAMES[value]}.description`),
+          description: joinParts([
+            t(`import.separators.${SEPARATOR_NAMES[value]}.description`),
+            separatorQuestion && describeReading(separatorQuestion.example, value),
+          ]),
         }));
       case 'amountType':
         return AMOUNT_TYPES.map((value) => ({

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedList } from '@/components/ui/grouped-list';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { OptionRow } from '@/components/ui/option-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { formatInteger } from '@/lib/format-number';
 import type { SalesComparison } from '@/lib/import/plan';
 
@@ -66,7 +66,7 @@ export function ComparisonList() {
       items={usePreview().plan.comparison}
       getKey={(product) => product.productId}
       renderRow={(product) => <ComparisonRow {...product} />}
-      header={<Text color="secondaryText">{t('import.comparison.explanation')}</Text>}
+      header={<Notice kind="info" message={t('import.comparison.explanation')} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { hasUnitPrice } from '@/lib/model';
 /** The records, units and money that a plan writes. */
 export function PlanSummary({ plan }: { plan: ImportPlan }) {
   const { t } = useTranslation();
-  const { formatMoney, formatInteger } = useFormatter();
+  const { formatMoney, formatInteger, formatDateRange } = useFormatter();
   const { kind, totals } = plan;
   const changes = kind === 'shops' || kind === 'products' ? plan[kind] : null;
   // The adjustment that accompanies opening stock only offsets its delivery.
@@ -23,10 +23,13 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
       {changes && changes.updates.length > 0 && (
         <ValueRow label={t('import.summary.updated')} value={formatInteger(changes.updates.length)} />
       )}
+      {totals.dateRange && kind !== 'opening-stock' && (
+        <ValueRow label={t('import.reading.dateOrder')} value={formatDateRange(totals.dateRange)} />
+      )}
       {types.map(({ type, unitCount }) => (
         <ValueRow
           key={type}
-          label={kind === 'opening-stock' ? t('import.summary.onShelves') : t(`movements.types.${type}`)}
+          label={kind === 'opening-stock' ? t('import.summary.onShelves') : t(`import.summary.types.${type}`)}
           value={t('common.units', { count: unitCount })}
         />
       ))}

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { Notice } from '@/components/ui/notice';
 import type { ImportAnswers } from '@/lib/import/answers';
 import { serializeStockKey } from '@/lib/model';
 
@@ -33,7 +33,7 @@ function MissingStockList() {
     <GroupedList
       items={usePreview().plan.missingStock}
       getKey={(stock) => serializeStockKey(stock)}
-      header={<Text color="secondaryText">{t('import.missingStock.explanation')}</Text>}
+      header={<Notice kind="info" message={t('import.missingStock.explanation')} />}
       renderRow={({ productName, shopName, quantity }) => (
         <ListRow
           leading={<IconTile {...MOVEMENT_APPEARANCE[shopName === null ? 'adjust' : 'restock']} />}

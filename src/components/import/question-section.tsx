@@ -78,8 +78,14 @@ function FormatQuestionRow({ question }: { question: RowQuestion }) {
           title={
             header === null ? t('import.questions.noAmounts') : t('import.questions.amountType', { header })
           }
-          subtitle={t(header === null ? 'import.questions.noAmountsHint' : 'import.questions.amountTypeHint')}
-          actionLabel={t(header === null ? 'common.ok' : 'import.actions.choose')}
+          subtitle={
+            header === null
+              ? t('import.questions.noAmountsHint')
+              : t('import.questions.amountTypeHint', {
+                  reading: t(`import.amountTypes.${plan.cellFormat.amountType}.title`),
+                })
+          }
+          actionLabel={t(header === null ? 'common.ok' : 'import.actions.confirm')}
           onPress={() =>
             header === null ? applyAnswers({ amountType: 'from-header' }) : openSheet({ name: 'amountType' })
           }

@@ -21,7 +21,6 @@ import { formatInteger } from '@/lib/format-number';
 import { IMPORT_KINDS, type ImportKind } from '@/lib/import/answers';
 import { MAX_CSV_ROWS, MAX_IMPORT_FILE_MEGABYTES, MAX_XLSX_ROWS } from '@/lib/import/limits';
 import { formatTemplate, TEMPLATE_FIELDS } from '@/lib/import/templates';
-import { joinParts } from '@/lib/text';
 
 import { FlowFooter } from './flow-footer';
 import type { Catalog } from './preview-context';
@@ -49,7 +48,7 @@ function TemplateRow({ kind }: { kind: ImportKind }) {
     <RowGroup>
       <ListRow
         title={t('import.template.title')}
-        subtitle={joinParts(TEMPLATE_FIELDS[kind].map((field) => t(`columns.${field}`)))}
+        subtitle={TEMPLATE_FIELDS[kind].map((field) => t(`columns.${field}`)).join(', ')}
         leading={<IconTile icon="share-outline" />}
         hasChevron
         onPress={shareTemplate}

@@ -24,8 +24,11 @@ export function calculatePlanTotals(movements: readonly PlannedMovement[]): Plan
   const salesByRate = groupBy(sales, (sale) => `${sale.shopId}:${sale.commissionBasisPoints}`);
   const salesTotals = calculateSalesTotals([...salesByRate.values()].map(sumSales));
   const movementsByType = groupBy(movements, (movement) => movement.type);
+  const dates = [...new Set(movements.map((movement) => movement.date))].sort();
+  const [from, to] = [dates[0], dates.at(-1)];
   return {
     ...salesTotals,
+    dateRange: from && to ? { from, to } : null,
     sellerShare: salesTotals.revenue - salesTotals.commission,
     types: MOVEMENT_TYPES.filter((type) => movementsByType.has(type)).map((type) => ({
       type,

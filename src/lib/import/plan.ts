@@ -146,6 +146,8 @@ export interface PlanTotals extends SalesTotals {
   sellerShare: MinorUnits;
   /** The types that the plan writes. */
   types: MovementTypeTotal[];
+  /** Null when the plan has no movement. */
+  dateRange: DateRange | null;
 }
 
 /** The preview of an import, and exactly what committing it writes. */

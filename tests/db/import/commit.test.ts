@@ -32,7 +32,7 @@ describe('committing', () => {
   it('writes the totals that were previewed', async () => {
     const database = await openCatalogDatabase();
     const plan = await runImport(database, 'movements', readFixture('movements.csv'));
-    const { types, sellerShare, ...salesTotals } = plan.totals;
+    const { types, dateRange, sellerShare, ...salesTotals } = plan.totals;
     expect(await getTotals(database)).toMatchObject({ ...salesTotals, receivableBalance: sellerShare });
   });
 

@@ -26,6 +26,12 @@ describe('product matching', () => {
     expect(plan.movements).toMatchObject([{ productId }]);
   });
 
+  it('points out a SKU match under another name', async () => {
+    await addProduct(database, { name: 'Oat soap', sku: '1001' });
+    const plan = await previewReport(`${buildReport('Brass ring', '1001')}\n2027-01-05,oat soap,1001,1`);
+    expect(plan.notices.get('matchedBySkuOnly')).toEqual([2]);
+  });
+
   it('matches by name when the SKU is the shop’s own', async () => {
     const plan = await previewReport(buildReport('FIG  candle', '10001'));
     expect(plan.movements).toMatchObject([{ productId: shelf.productId }]);

@@ -50,6 +50,10 @@ describe('dates', () => {
     expect(listSkipReasons(plan)).toEqual([[3, 'invalidDate']]);
   });
 
+  it('rejects a Buddhist short year that a spreadsheet turned into 1969', async () => {
+    expect(listSkipReasons(await previewDates(['1969-01-03']))).toEqual([[2, 'implausibleYear']]);
+  });
+
   it('rejects a future date', async () => {
     expect(listSkipReasons(await previewDates(['2027-01-29']))).toEqual([[2, 'futureDate']]);
   });
@@ -136,6 +140,14 @@ describe('amounts', () => {
     expect((await getTotals(database)).revenue).toBe(revenue);
   });
 
+  it.each(['ยอดขาย (ชิ้น),ยอดขาย (บาท)', 'จำนวน (ชิ้น),จำนวน (บาท)', 'Sales (units),Sales ($)'])(
+    'tells units from money under %s',
+    async (headers) => {
+      const plan = await previewReport(`Item,${headers}\nFig candle,2,48`, { period: DECEMBER });
+      expect(plan.movements).toMatchObject([{ quantity: 2, unitPrice: 2400 }]);
+    },
+  );
+
   it('subtracts discounts from gross sales', async () => {
     await importReport('Item,Qty,Gross sales,Discounts\nFig candle,2,48.00,-4.80', { period: DECEMBER });
     expect((await getTotals(database)).revenue).toBe(4320);
@@ -166,6 +178,11 @@ describe('rows that are not this shop’s sales', () => {
       [2, 'noUnits'],
       [3, 'noUnits'],
     ]);
+  });
+
+  it('rejects a positive row whose status is Refunded', async () => {
+    const plan = await previewReport('Date,Product,Quantity,Status\n2027-01-05,Fig candle,2,Refunded');
+    expect(listSkipReasons(plan)).toEqual([[2, 'refundedSale']]);
   });
 
   it('rejects a delivery', async () => {

@@ -101,6 +101,16 @@ describe('movement history', () => {
     expect(plan.movements[2]).toMatchObject({ type: 'refund', quantity: 1, unitPrice: 2000 });
   });
 
+  it('does not read a commission amount as a rate', async () => {
+    const sale = '2026-11-03,Sale,Harbor Books,Fig candle,1,24';
+    const plan = await previewImport(
+      database,
+      'movements',
+      `${HEADER},Commission\n${sale},7.20\n${sale},30\n${sale},25%`,
+    );
+    expect(listSkipReasons(plan)).toEqual([[2, 'ambiguousPercent']]);
+  });
+
   it('splits a line total that does not divide', async () => {
     const content = `Date,Type,Shop,Product,Quantity,Amount\n${RESTOCK}\n2026-11-03,Sale,Harbor Books,Fig candle,3,100`;
     await runImport(database, 'movements', content);

@@ -3,6 +3,7 @@ import { memoize } from '../../memoize';
 import type { IsoDate, MovementType } from '../../model';
 import { normalizeText, toSearchKey } from '../../text';
 import type { Field } from '../columns/fields';
+import { isRateHeader } from '../columns/header-aliases';
 import type { TableLayout } from '../columns/layout';
 import { getMappedHeaderKey } from '../columns/recognize-columns';
 import { type Cell, isFilledCell } from '../files/sheet';
@@ -23,6 +24,9 @@ export class InvalidRowError extends Error {
 const EXCEL_TEXT_FORMULA = /^="([^"]*)"$/;
 /** What a spreadsheet makes of a long barcode or phone number. Its digits are lost. */
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+E\+\d+$/i;
+const PERCENT_SIGN = /[%％]/;
+/** A spreadsheet reads the Buddhist year of `3/1/69` as 1969. */
+const EARLIEST_PLAUSIBLE_DATE = '1990-01-01';
 const ONE_PERCENT_IN_BASIS_POINTS = 100;
 
 const MALFORMED_NUMBER_CODES = {
@@ -31,7 +35,7 @@ const MALFORMED_NUMBER_CODES = {
   percent: 'commissionOutOfRange',
 } as const satisfies Record<NumberKind, RowProblem['code']>;
 
-export function toCellText(cell: Cell): string {
+function toCellText(cell: Cell): string {
   const text = String(cell);
   return normalizeText(EXCEL_TEXT_FORMULA.exec(text)?.[1] ?? unescapeTextCell(text));
 }
@@ -104,6 +108,7 @@ export function createRowReader({
   }
 
   const readAnyDate = readWith(parseDate, 'invalidDate');
+  const hasRateHeader = isRateHeader(getMappedHeaderKey(layout.headerKeys, layout.mapping, 'commission'));
   const readAnyType = readWith(parseType, 'unknownType');
 
   return {
@@ -131,6 +136,7 @@ export function createRowReader({
     readDate(row: TableRow): IsoDate | null {
       const date = readAnyDate(row, 'date');
       if (date !== null && date > today) throw createError(row, 'date', 'futureDate');
+      if (date !== null && date < EARLIEST_PLAUSIBLE_DATE) throw createError(row, 'date', 'implausibleYear');
       return date;
     },
 
@@ -144,13 +150,15 @@ export function createRowReader({
       return names.filter((name) => !defaultVariantKeys.includes(toSearchKey(name))).join(' / ') || null;
     },
 
+    isMarkedAsRate: (row: TableRow) => hasRateHeader || PERCENT_SIGN.test(String(getCell(row, 'commission'))),
+
     /** With no percent sign in the cell or its header, 0.3 may mean 30%. */
     readCommission(row: TableRow): number | null {
       const basisPoints = readNumber(row, 'commission');
       if (basisPoints === null || basisPoints <= 0 || basisPoints >= ONE_PERCENT_IN_BASIS_POINTS)
         return basisPoints;
       const headerKey = getMappedHeaderKey(layout.headerKeys, layout.mapping, 'commission');
-      if (/[%％]/.test(`${headerKey}${getCell(row, 'commission')}`)) return basisPoints;
+      if (PERCENT_SIGN.test(`${headerKey}${getCell(row, 'commission')}`)) return basisPoints;
       throw createError(row, 'commission', 'ambiguousPercent');
     },
   };

@@ -18,16 +18,17 @@ const UNIT_PRICE =
 const UNIT_COST =
   'cost price|unit cost|cost per item|cost per unit|cost|ราคาทุน|ต้นทุนต่อหน่วย|ต้นทุน|ทุน|成本价|单位成本|成本|进价';
 const NOTE = 'note|notes|comment|comments|remark|remarks|memo|หมายเหตุ|บันทึก|备注';
-const QUANTITY = 'quantity|qty|units|pcs|pieces|count|จำนวน|จำนวนชิ้น|数量|件数';
+const QUANTITY = 'quantity|qty|units|pcs|pieces|count|จำนวน|จำนวน (ชิ้น)|จำนวนชิ้น|数量|件数';
 const SOLD_QUANTITY =
   'net items sold|net quantity|quantity sold|qty sold|sold quantity|sold qty|items sold|units sold|number sold|sold|' +
+  'sales (units)|sales (qty)|ยอดขาย (ชิ้น)|' +
   'จำนวนที่ขาย|จำนวนขาย|จำนวนที่ขายได้|ขายได้|销售数量|销量|售出数量|售出|已售';
 const STOCK = 'in stock|stock|on hand|inventory|สต็อก|สต๊อก|คงเหลือ|จำนวนคงเหลือ|库存|库存数量';
 
 const NET_AMOUNT = 'net sales|net amount|ยอดขายสุทธิ|ยอดสุทธิ|净销售额|实收金额';
 const PLAIN_AMOUNT =
   'line total|amount|total amount|sales amount|sale amount|total sales|total price|total|sales|revenue|subtotal|' +
-  'จำนวนเงิน|ยอดขาย|ยอดเงิน|ยอดรวม|รวมเงิน|ราคารวม|เป็นเงิน|รวม|金额|销售额|销售金额|总金额|总价|合计|小计';
+  'จำนวนเงิน|จำนวน (บาท)|ยอดขาย|ยอดเงิน|ยอดรวม|รวมเงิน|ราคารวม|เป็นเงิน|รวม|金额|销售额|销售金额|总金额|总价|合计|小计';
 const GROSS_AMOUNT = 'gross sales|gross amount|gross|ยอดขายรวม|销售总额';
 const PAYOUT =
   'payout|net payout|payout amount|your share|consignor share|artist share|vendor share|amount due|amount owed|' +
@@ -96,9 +97,14 @@ const KNOWN_HEADER_KEYS = new Set([
   ...toHeaderKeys(`${SOLD_QUANTITY}|${PAYOUT}`),
 ]);
 
+/** Removes a header's unit, unless the unit is what tells it from another field's header. */
+export function toAliasKey(headerKey: string): string {
+  return KNOWN_HEADER_KEYS.has(headerKey) ? headerKey : removeHeaderUnit(headerKey);
+}
+
 /** Counts the cells that name any field of any kind of import. */
 export function countKnownHeaders(row: readonly Cell[]): number {
-  return row.filter((cell) => KNOWN_HEADER_KEYS.has(removeHeaderUnit(toHeaderKey(cell)))).length;
+  return row.filter((cell) => KNOWN_HEADER_KEYS.has(toAliasKey(toHeaderKey(cell)))).length;
 }
 
 function isListedIn(spellings: string, headerKey: string): boolean {
@@ -118,4 +124,9 @@ export function isBeforeDiscount(headerKey: string): boolean {
 /** Whether the quantities under this header already exclude refunded units. */
 export function isNetQuantity(headerKey: string): boolean {
   return headerKey.startsWith('net');
+}
+
+/** Whether this commission header says that its column holds rates. A plain `Commission` may hold money. */
+export function isRateHeader(headerKey: string): boolean {
+  return /%|rate|percent|比例/.test(headerKey);
 }

@@ -1,7 +1,7 @@
 import type { ImportKind } from '../answers';
 import { type ColumnMapping, type Field, FIELDS_BY_KIND } from './fields';
-import { listHeaderAliases } from './header-aliases';
-import { removeHeaderUnit, toHeaderKey } from './header-key';
+import { listHeaderAliases, toAliasKey } from './header-aliases';
+import { toHeaderKey } from './header-key';
 import { VENDOR_FORMATS, type VendorFormat } from './vendor-formats';
 
 export interface RecognizedColumns {
@@ -26,7 +26,7 @@ function findVendorColumns(headerKeys: readonly string[], patterns: readonly str
 
 /** Returns the columns under the best alias that the file has. */
 function findAliasedColumns(headerKeys: readonly string[], aliases: readonly string[]): number[] {
-  const unitlessKeys = headerKeys.map(removeHeaderUnit);
+  const unitlessKeys = headerKeys.map(toAliasKey);
   for (const alias of aliases) {
     const keys = headerKeys.includes(alias) ? headerKeys : unitlessKeys;
     if (keys.includes(alias)) return findIndexes(keys, (key) => key === alias);
@@ -52,11 +52,13 @@ export function recognizeColumns(kind: ImportKind, headerKeys: readonly string[]
 
   const mapping: ColumnMapping = {};
   const ambiguousFields: Field[] = [];
+  const unmappedKeys = [...headerKeys];
   for (const field of FIELDS_BY_KIND[kind]) {
     const patterns = format?.columns[field];
     const indexes = patterns
       ? findVendorColumns(headerKeys, patterns)
-      : findAliasedColumns(headerKeys, listHeaderAliases(kind, field));
+      : findAliasedColumns(unmappedKeys, listHeaderAliases(kind, field));
+    for (const index of indexes) unmappedKeys[index] = '';
     if (!patterns && indexes.length > 1) ambiguousFields.push(field);
     else if (indexes.length > 0) mapping[field] = indexes;
   }

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collections';
-import { hasUnitPrice, type MovementInput, requiresShop } from '../../model';
+import { hasUnitPrice, type Id, type MovementInput, requiresShop } from '../../model';
 import { parseRecord } from '../../schemas/fields';
 import { movementSchema } from '../../schemas/movement';
 import type { TableRow } from '../cells/table-rows';
@@ -15,6 +15,19 @@ import { projectStock, type RowUnits } from './stock-projection';
 interface HistoryEntry extends RowUnits {
   /** Two when the row's amount does not divide by its quantity. */
   movements: MovementInput[];
+}
+
+/** Beside a sale, a bare number may be the commission's amount. It is a rate only if it is the shop's. */
+function readCommission(
+  { reader, records }: PlanningContext,
+  row: TableRow,
+  shopId: Id | null,
+): number | null {
+  const basisPoints = reader.readCommission(row);
+  if (basisPoints === null || basisPoints === 0 || reader.isMarkedAsRate(row)) return basisPoints;
+  if (records.shops.some((shop) => shop.id === shopId && shop.commissionBasisPoints === basisPoints))
+    return basisPoints;
+  throw reader.createError(row, 'commission', 'ambiguousPercent');
 }
 
 function readEntry(context: PlanningContext, matcher: RecordMatcher, row: TableRow): HistoryEntry | null {
@@ -41,7 +54,7 @@ function readEntry(context: PlanningContext, matcher: RecordMatcher, row: TableR
     note: reader.readText(row, 'note'),
     unitPrice: unitPrice === null ? null : Math.abs(unitPrice),
     unitCost: reader.readNumber(row, 'unitCost'),
-    commissionBasisPoints: isPriced ? reader.readCommission(row) : null,
+    commissionBasisPoints: isPriced ? readCommission(context, row, shopId) : null,
   });
 
   const { quantity, date } = movement;

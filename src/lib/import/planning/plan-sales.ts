@@ -100,11 +100,12 @@ export async function planSales(context: PlanningContext): Promise<Partial<Plann
 
   const reportRows = (await readReportRows(context, shop)).sort(compareReportRows);
   const recordedSales = await records.getRecordedSales(shop.id, period);
+  const isPeriodOpen = context.questions.some((question) => question.type === 'period');
   const reconcileRow = createReconciler(
     reportRows,
     recordedSales,
     period,
-    answers.ignoreRecordedSales === true,
+    answers.ignoreRecordedSales === true || isPeriodOpen,
   );
   const entries = await mapInChunks(reportRows, context.progress.findDuplicates, (reportRow): SalesEntry => {
     const { row, type, productId } = reportRow;

@@ -6,7 +6,7 @@ import { isMapped } from '../columns/fields';
 import type { UnmatchedItem } from '../plan';
 import { createNameIndex, createProductIndex } from './catalog-index';
 import { joinProductName, toNameKey } from './names';
-import { type PlanningContext, skipRow } from './planning-context';
+import { addNotice, type PlanningContext, skipRow } from './planning-context';
 
 type ItemIdentity = Pick<UnmatchedItem, 'recordType' | 'key' | 'label'>;
 
@@ -55,7 +55,11 @@ export function createRecordMatcher(context: PlanningContext) {
     const label = [name, sku].filter((part) => part !== null).join(' · ');
     const skuMatch = productIndex.findBySku(sku);
     const nameMatches = title === null ? [] : productIndex.findByTitle(title, variant);
-    return resolveItem({ recordType: 'product', key, label }, skuMatch ? [skuMatch] : nameMatches);
+    const match = resolveItem({ recordType: 'product', key, label }, skuMatch ? [skuMatch] : nameMatches);
+    return {
+      match,
+      hasOtherName: title !== null && match === skuMatch?.id && !nameMatches.includes(skuMatch),
+    };
   });
 
   const resolveShop = memoize((name: string) =>
@@ -80,7 +84,10 @@ export function createRecordMatcher(context: PlanningContext) {
       const sku = reader.readText(row, 'sku');
       const title = reader.readText(row, 'product');
       reader.requireValue(row, isMapped(layout.mapping, 'product') ? 'product' : 'sku', title ?? sku);
-      return applyMatch(row, resolveProduct(JSON.stringify([sku, title, reader.readVariant(row)])));
+      const { match, hasOtherName } = resolveProduct(JSON.stringify([sku, title, reader.readVariant(row)]));
+      // Another seller's item in a shop's report can happen to have the same SKU.
+      if (hasOtherName) addNotice(context, 'matchedBySkuOnly', row.rowNumber);
+      return applyMatch(row, match);
     },
 
     /** A file with no shop column is about the request's shop. */

@@ -1,7 +1,7 @@
 import { MAX_PRICE, MAX_QUANTITY } from '@/constants/limits';
 
 import { hasUnitPrice, type Id, type IsoDate, type MinorUnits, type Shop } from '../../model';
-import { isCancelledStatus } from '../cells/keywords';
+import { isCancelledStatus, parseMovementType } from '../cells/keywords';
 import type { TableRow } from '../cells/table-rows';
 import { isMapped } from '../columns/fields';
 import { calculateRevenueFromPayout } from './amounts';
@@ -49,7 +49,12 @@ function readType(context: PlanningContext, row: TableRow, quantity: number, amo
   }
   const isNetRow = layout.format?.hasNetRows === true || isMapped(layout.mapping, 'refundedQuantity');
   if (isNetRow && quantity * (amount ?? 0) < 0) throw reader.createError(row, 'amount', 'oppositeSigns');
-  return writtenType === 'sale' && !isNegative ? 'sale' : 'refund';
+  if (writtenType !== 'sale' || isNegative) return 'refund';
+  // Such a row is either a sale that came to nothing, or the refund itself.
+  const status = reader.readText(row, 'status');
+  if (status !== null && parseMovementType(status) === 'refund')
+    throw reader.createError(row, 'status', 'refundedSale');
+  return 'sale';
 }
 
 function readLineAmount(
