@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAbandonDatabase } from '@/context/abandon-database-context';
 import { useDatabase } from '@/context/database-context';
 import { useServices } from '@/context/services-context';
 import { countRows } from '@/db/backup/table-info';
 import { markBackedUp, writeBackup } from '@/db/backup/write-backup';
+import { isDamagedDatabaseError } from '@/lib/error-messages';
 import { restoreIntoNewDatabase, restoreWithPreRestoreBackup } from '@/services/restore';
 
 import { useGetWriteContext } from './use-database-mutation';
@@ -12,14 +14,24 @@ import { useNotifySaved } from './use-notify-saved';
 import { useRestoreFlow } from './use-restore-flow';
 import { useShareFile } from './use-share-file';
 
+/** A damaged database can open and still fail later. Only the startup error can restore over it. */
+function useRethrowCheckingDamage(): (error: unknown) => never {
+  const abandonDatabase = useAbandonDatabase();
+  return (error) => {
+    if (isDamagedDatabaseError(error)) abandonDatabase(error);
+    throw error;
+  };
+}
+
 /** What is on the phone: the row counts, and the pre-restore backup if there is one. */
 export function useStoredDataQuery() {
   const { files } = useServices();
+  const rethrowCheckingDamage = useRethrowCheckingDamage();
   return useDatabaseQuery({
     key: ['storedData'],
     tables: ['shops', 'products', 'movements', 'payments'],
     read: async (executor) => ({
-      rowCounts: await countRows(executor),
+      rowCounts: await countRows(executor).catch(rethrowCheckingDamage),
       preRestoreBackup: await files.getPreRestoreBackup(),
     }),
   });
@@ -57,6 +69,7 @@ export function useRestore() {
   const getWriteContext = useGetWriteContext();
   const invalidateQueries = useInvalidateQueries();
   const notifySaved = useNotifySaved();
+  const rethrowCheckingDamage = useRethrowCheckingDamage();
 
   return useRestoreFlow(async (backup, onProgress) => {
     await restoreWithPreRestoreBackup(backup, {
@@ -64,7 +77,7 @@ export function useRestore() {
       files,
       timestamp: getWriteContext().timestamp,
       onProgress,
-    });
+    }).catch(rethrowCheckingDamage);
     await invalidateQueries('all');
     notifySaved(t('backup.restored'));
   });

@@ -18,7 +18,8 @@ export function useDatabaseStartup() {
   const { sqlite, files } = useServices();
   const { preferences, deviceLocale } = useAppearance();
   const [state, setState] = useState<StartupState>({ status: 'opening' });
-  const [attemptCount, setAttemptCount] = useState(0);
+  // Null keeps the database closed.
+  const [attemptCount, setAttemptCount] = useState<number | null>(0);
 
   const connect = useEffectEvent(async (): Promise<StartupState> => {
     const initialSettings = { ...preferences, ...getRegionCurrency(deviceLocale) };
@@ -31,6 +32,7 @@ export function useDatabaseStartup() {
   });
 
   useEffect(() => {
+    if (attemptCount === null) return;
     const attempt = connect().catch((error: unknown): StartupState => ({ status: 'failed', error }));
     void attempt.then(setState);
     return () => {
@@ -45,8 +47,13 @@ export function useDatabaseStartup() {
 
   function retryStartup(): void {
     setState({ status: 'opening' });
-    setAttemptCount(attemptCount + 1);
+    setAttemptCount((attemptCount ?? 0) + 1);
   }
 
-  return { state, retryStartup };
+  function abandonDatabase(error: unknown): void {
+    setState({ status: 'failed', error });
+    setAttemptCount(null);
+  }
+
+  return { state, retryStartup, abandonDatabase };
 }

@@ -55,10 +55,13 @@ export function translateShortage(shortage: StockShortage, isInsertOnly: boolean
 }
 
 // SQLite's errors have no portable code, so their text is matched.
+export function isDamagedDatabaseError(error: unknown): boolean {
+  return /malformed|not a database/.test(String(error));
+}
+
 function translateUnexpectedError(error: unknown, t: TFunction): string {
-  const text = String(error);
-  if (text.includes('database or disk is full')) return t('errors.storageFull');
-  if (/malformed|not a database/.test(text)) return t('errors.databaseDamaged');
+  if (String(error).includes('database or disk is full')) return t('errors.storageFull');
+  if (isDamagedDatabaseError(error)) return t('errors.databaseDamaged');
   return t('errors.unexpected');
 }
 

@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -5,8 +7,10 @@ import { readBackup } from '@/db/backup/read-backup';
 import { getSettings, updateSettings } from '@/db/repos/settings';
 import { listShops } from '@/db/repos/shops';
 
+import { openNodeDriver } from '../../dev/node/sqlite-driver';
 import { createBackupFile, editTableWithChecksums } from '../support/export-files';
-import { getControl, queryControls, settleApp, tap } from '../support/interactions';
+import { getControl, navigateTo, queryControls, settleApp, tap } from '../support/interactions';
+import { createTemporaryPath } from '../support/temporary-files';
 import { createTestApp } from '../support/test-app';
 import { addShop, addStockedShelf, dumpDatabase, openTestDatabase } from '../support/test-database';
 
@@ -110,8 +114,7 @@ describe('restoring', () => {
   test('shows the restored records and currency on a screen that was already open', async () => {
     await createAppWithShop();
     await app.launch('/products');
-    act(() => router.navigate('/data'));
-    await settleApp();
+    await navigateTo('/data');
     await chooseFile(backupFile);
     await tap('Replace my records');
 
@@ -222,5 +225,41 @@ describe('restoring when the database is from a newer app', () => {
 
     expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
     expect(queryControls('Backup 1')).toEqual([]);
+  });
+});
+
+describe('restoring when the database opens but is damaged', () => {
+  /** Launches on a database file in which the first page of a table or index is overwritten. */
+  async function launchWithDamagedPage(objectName) {
+    const path = createTemporaryPath();
+    const database = await openTestDatabase(openNodeDriver(path));
+    await addStockedShelf(database);
+    const { start, end } = await database.getOne(
+      `SELECT (rootpage - 1) * page_size AS start, rootpage * page_size AS end
+       FROM sqlite_schema, pragma_page_size WHERE name = ?`,
+      [objectName],
+    );
+    await database.close();
+    writeFileSync(path, readFileSync(path).fill(0xff, start, end));
+    app = await createTestApp({ driver: openNodeDriver(path) });
+    await app.launch('/data');
+  }
+
+  test('shows the startup error when the records cannot be counted', async () => {
+    await launchWithDamagedPage('shops');
+
+    expect(getControl('Restore a backup')).toBeOnTheScreen();
+  });
+
+  test('restores from the startup error after the pre-restore backup has met the damage', async () => {
+    await launchWithDamagedPage('movements');
+    await chooseFile(backupFile);
+    await tap('Replace my records');
+
+    await chooseFile(backupFile, 'Restore a backup');
+    await tap('Restore these records');
+
+    await navigateTo('/shops');
+    expect(getControl('Backup 1')).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AbandonDatabaseContext } from '@/context/abandon-database-context';
 import { useTheme } from '@/context/appearance-context';
 import { DatabaseProvider } from '@/context/database-context';
 import { SettingsProvider } from '@/context/settings-context';
@@ -14,7 +15,7 @@ import { StartupError } from './startup-error';
 /** Shows the splash while the database opens, and its children once it has. */
 export function StartupGate({ children }: PropsWithChildren) {
   const { colors, scheme } = useTheme();
-  const { state, retryStartup } = useDatabaseStartup();
+  const { state, retryStartup, abandonDatabase } = useDatabaseStartup();
 
   useEffect(() => {
     if (state.status !== 'opening') hideNativeSplash();
@@ -25,7 +26,9 @@ export function StartupGate({ children }: PropsWithChildren) {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {state.status === 'ready' && (
         <DatabaseProvider database={state.database}>
-          <SettingsProvider initialSettings={state.settings}>{children}</SettingsProvider>
+          <SettingsProvider initialSettings={state.settings}>
+            <AbandonDatabaseContext value={abandonDatabase}>{children}</AbandonDatabaseContext>
+          </SettingsProvider>
         </DatabaseProvider>
       )}
       {state.status === 'failed' && <StartupError error={state.error} onRetry={retryStartup} />}
