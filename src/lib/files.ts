@@ -15,7 +15,7 @@ export function encodeChunk(chunk: string | Uint8Array): Uint8Array {
   return typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk;
 }
 
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {

@@ -1,7 +1,7 @@
 import { openNodeDriver } from '../../dev/node/sqlite-driver';
 
 /** Returns `driver` with each statement appended to `statements` as `{ sql, parameters }`. */
-export function recordStatements(driver, statements) {
+function recordStatements(driver, statements) {
   const recordCall = (method) => (sql, parameters) => {
     statements.push({ sql, parameters });
     return driver[method](sql, parameters);
