@@ -119,6 +119,20 @@ export default [
     ),
   },
   { name: 'import-ready', url: SALES_URL, prepare: previewCleanReport, height: 1000 },
+  {
+    name: 'import-skipped-rows',
+    url: SALES_URL,
+    prepare: runSteps(previewCleanReport, ({ t, tap }) => tap(t('import.skipReasons.totals'))),
+  },
+  {
+    name: 'import-extreme',
+    url: '/import?kind=sales&shopId=1',
+    data: 'extreme',
+    prepare: previewFile(
+      `${'consignment-sales-'.repeat(5)}.csv`,
+      `${SALES_HEADER}\n2020-01-03,${'Hand thrown planter '.repeat(6)},999999,999989990000.01,`,
+    ),
+  },
   { name: 'import-faults', url: SALES_URL, prepare: previewFaults },
   {
     name: 'import-invalid-rows',

@@ -14,7 +14,6 @@ import { parseNumberCell } from '@/lib/import/cells/numbers';
 import { getMappedHeader } from '@/lib/import/columns/layout';
 import type { UnmatchedItem } from '@/lib/import/plan';
 import type { Id } from '@/lib/model';
-import { joinParts } from '@/lib/text';
 
 import { type AnswerSheetRequest, usePreview } from './preview-context';
 
@@ -98,10 +97,9 @@ export function AnswerSheet({ request, onClose }: { request: AnswerSheetRequest;
         return (['.', ','] as const).map((value) => ({
           value,
           label: t(`import.separators.${SEPARATOR_NAMES[value]}.title`),
-          description: joinParts([
+          description:
+            describeReading(separatorQuestion?.example ?? '', value) ??
             t(`import.separators.${SEPARATOR_NAMES[value]}.description`),
-            separatorQuestion && describeReading(separatorQuestion.example, value),
-          ]),
         }));
       case 'amountType':
         return AMOUNT_TYPES.map((value) => ({

@@ -69,7 +69,7 @@ export function PreviewStep({ flow, catalog, preview }: PreviewStepProps) {
     >
       <Screen
         title={getTitle()}
-        subtitle={joinParts([fileName, shopName])}
+        subtitle={joinParts([shopName, fileName])}
         leading="back"
         onLeadingPress={goBack}
         footer={
