@@ -40,7 +40,7 @@ async function main(): Promise<void> {
     })),
   );
 
-  const server = await startPreviewServer();
+  const server = await startPreviewServer({ isOptimized: true });
   const browser = await launchChromium();
   async function runWorker(): Promise<void> {
     for (let request = requests.shift(); request; request = requests.shift()) {

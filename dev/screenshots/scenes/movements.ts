@@ -14,11 +14,16 @@ async function addLines(app: PreviewApp, count: number, lastQuantity: string): P
   await app.page.locator('input[inputmode=numeric]:visible').last().fill(lastQuantity);
 }
 
+/** Uses touch events, since a mouse drag in a browser ends in a click. */
 async function swipeFirstRow({ page }: PreviewApp): Promise<void> {
-  await page.mouse.move(330, 200);
-  await page.mouse.down();
-  await page.mouse.move(120, 200, { steps: 8 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (const [index, x] of [330, 300, 250, 200, 150, 120].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y: 200 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 export default [

@@ -5,7 +5,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { useFormatter } from '@/context/settings-context';
 import type { MovementEntry, MovementFilter } from '@/db/repos/movement-history';
 import { useActionRunner } from '@/hooks/use-action-runner';
-import { useConfirmDeleteMovement } from '@/hooks/use-confirm-delete-movement';
+import { useMovementDeletion } from '@/hooks/use-movement-deletion';
 import { useMovementHistoryQuery } from '@/hooks/use-movements';
 
 import { SwipeableMovementRow } from './movement-row';
@@ -20,9 +20,14 @@ interface MovementHistoryProps {
 export function MovementHistory({ filter, header, empty }: MovementHistoryProps) {
   const { formatRelativeDay } = useFormatter();
   const query = useMovementHistoryQuery(filter);
-  const confirmDelete = useConfirmDeleteMovement();
+  const { confirmDeletion, deleteMovement } = useMovementDeletion();
   const { runAction } = useActionRunner();
-  const deleteMovement = (movement: MovementEntry) => runAction(() => confirmDelete(movement));
+
+  function deleteRecord(movement: MovementEntry): Promise<void> {
+    return runAction(async () => {
+      if (await confirmDeletion(movement)) await deleteMovement(movement);
+    });
+  }
 
   return (
     <GroupedList
@@ -30,7 +35,7 @@ export function MovementHistory({ filter, header, empty }: MovementHistoryProps)
       resetKey={JSON.stringify(filter)}
       getKey={(movement) => movement.id}
       getGroupTitle={(movement) => formatRelativeDay(movement.date, 'weekday')}
-      renderRow={(movement) => <SwipeableMovementRow movement={movement} onDelete={deleteMovement} />}
+      renderRow={(movement) => <SwipeableMovementRow movement={movement} onDelete={deleteRecord} />}
       header={header}
       empty={query.isSuccess ? empty : <QueryFallback query={query} />}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}

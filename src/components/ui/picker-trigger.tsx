@@ -42,5 +42,5 @@ export function PickerTrigger(props: PickerTriggerProps) {
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  value: { flexGrow: 1, flexShrink: 1, marginVertical: SPACING.xs },
 });

@@ -34,6 +34,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   kind?: keyof typeof KEYBOARDS;
   prefix?: string;
   suffix?: string;
+  /** Marks the box when the message is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextField({
@@ -44,10 +46,11 @@ export function TextField({
   error,
   prefix,
   suffix,
+  isInvalid = Boolean(error),
   ...props
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const controlStyle = useControlStyle({ isFocused, isInvalid: Boolean(error) });
+  const controlStyle = useControlStyle({ isFocused, isInvalid });
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View style={[controlStyle, styles.box]}>

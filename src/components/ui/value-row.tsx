@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  label: { flexShrink: 1 },
+  label: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
   value: { marginLeft: 'auto', flexShrink: 1 },
 });

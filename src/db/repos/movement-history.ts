@@ -65,10 +65,7 @@ function buildCondition({ type, shopId, productId, range }: MovementFilter, curs
 }
 
 /** Builds a page from a query that fetched one row more than `pageSize`. */
-function toHistoryPage<Entry extends HistoryCursor>(
-  rows: Entry[],
-  pageSize: number,
-): HistoryPage<Entry> {
+function toHistoryPage<Entry extends HistoryCursor>(rows: Entry[], pageSize: number): HistoryPage<Entry> {
   const entries = rows.slice(0, pageSize);
   const lastEntry = entries.at(-1);
   const hasMore = rows.length > pageSize && lastEntry !== undefined;

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useFormatter } from '@/context/settings-context';
 import type { MovementEntry } from '@/db/repos/movement-history';
 import type { Catalog } from '@/db/screens/movement-form';
-import { useConfirmDeleteMovement } from '@/hooks/use-confirm-delete-movement';
+import { useMovementDeletion } from '@/hooks/use-movement-deletion';
 import { useFormActions } from '@/hooks/use-form-actions';
 import { useLineLimitsQuery } from '@/hooks/use-movements';
 import { useSaveMovements } from '@/hooks/use-save-movements';
@@ -55,7 +55,7 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
   const { t } = useTranslation();
   const { numberFormat } = useFormatter();
   const saveMovements = useSaveMovements(edited?.id);
-  const confirmDelete = useConfirmDeleteMovement();
+  const { confirmDeletion, deleteMovement } = useMovementDeletion();
   const { control, handleSubmit, setValue, formState } = useForm<
     MovementFormValues,
     unknown,
@@ -78,9 +78,11 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
     );
   }
 
-  function deleteRecord(movement: MovementEntry) {
-    return submitForm(async () => {
-      if (await confirmDelete(movement)) leaveForm();
+  async function deleteRecord(movement: MovementEntry) {
+    if (!(await confirmDeletion(movement))) return;
+    await submitForm(async () => {
+      await deleteMovement(movement);
+      leaveForm();
     });
   }
 

@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/settings-context';
 import { useErrorMessages } from '@/hooks/use-error-messages';
 import { translateShortage } from '@/lib/error-messages';
@@ -22,6 +22,35 @@ import {
   previewLine,
 } from './line-context';
 
+const MIN_PRICE_WIDTH = 104;
+const DIGIT_WIDTH = 9;
+
+interface LineHeadingProps {
+  product: Product;
+  availability: string | undefined;
+  onRemove(): void;
+}
+
+function LineHeading({ product, availability, onRemove }: LineHeadingProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.heading}>
+      <Text variant="strong" style={styles.name}>
+        {product.name}
+        {availability !== undefined && (
+          <Text variant="caption" color="secondaryText">{`  ·  ${availability}`}</Text>
+        )}
+      </Text>
+      <IconButton
+        label={t('movements.form.removeLine', { product: product.name })}
+        icon="close-circle"
+        variant="muted"
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
 interface MovementLineProps {
   control: MovementControl;
   index: number;
@@ -29,6 +58,7 @@ interface MovementLineProps {
   context: LineContext;
   /** False for an edit, whose own units are already out of the stock, and for adding stock. */
   checksAvailability: boolean;
+  /** Absent for an edit, whose one line has its product in a picker above. */
   onRemove?(index: number): void;
 }
 
@@ -42,6 +72,7 @@ export function MovementLine({
 }: MovementLineProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { getFieldMessage } = useErrorMessages();
   const quantity = useController({ control, name: `lines.${index}.quantity` });
   const unitPrice = useController({ control, name: `lines.${index}.unitPrice` });
@@ -64,25 +95,21 @@ export function MovementLine({
   }
 
   const quantityError = getFieldMessage(quantity.fieldState.error) ?? getShortageMessage();
-  const availability = describeAvailability(context, product.id, t);
+  const priceText =
+    line.unitPrice ?? formatter.formatAmountInput(getDefaultPrices(context, product.id).unitPrice);
+  const priceWidth = Math.max(
+    MIN_PRICE_WIDTH,
+    (priceText + formatter.currencySymbol).length * DIGIT_WIDTH + SPACING.xxl,
+  );
   return (
     <View style={styles.line}>
-      <View style={styles.heading}>
-        <Text variant="strong" style={styles.name}>
-          {product.name}
-          {availability !== undefined && (
-            <Text variant="caption" color="secondaryText">{`  ·  ${availability}`}</Text>
-          )}
-        </Text>
-        {onRemove && (
-          <IconButton
-            label={t('movements.form.removeLine', { product: product.name })}
-            icon="close-circle"
-            variant="muted"
-            onPress={() => onRemove(index)}
-          />
-        )}
-      </View>
+      {onRemove && (
+        <LineHeading
+          product={product}
+          availability={describeAvailability(context, product.id, t)}
+          onRemove={() => onRemove(index)}
+        />
+      )}
       <View style={styles.controls}>
         <Stepper
           label={t('movements.form.quantityOf', { product: product.name })}
@@ -92,18 +119,15 @@ export function MovementLine({
         />
         {hasUnitPrice(type) && (
           <>
-            <View style={styles.price}>
+            <View style={[styles.price, { width: priceWidth * fontScale }]}>
               <TextField
                 kind="decimal"
                 label={t('movements.form.priceOf', { product: product.name })}
                 isLabelHidden
                 prefix={formatter.currencySymbol}
-                value={
-                  line.unitPrice ??
-                  formatter.formatAmountInput(getDefaultPrices(context, product.id).unitPrice)
-                }
+                value={priceText}
                 onChangeText={unitPrice.field.onChange}
-                error={getFieldMessage(unitPrice.fieldState.error)}
+                isInvalid={unitPrice.fieldState.invalid}
               />
             </View>
             <Text variant="strong" align="right" isTabular style={styles.amount}>
@@ -113,14 +137,16 @@ export function MovementLine({
         )}
       </View>
       <FieldError message={quantityError} />
+      <FieldError message={getFieldMessage(unitPrice.fieldState.error)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md, gap: SPACING.xs },
+  line: { padding: SPACING.md, gap: SPACING.xs },
+  // The remove button's touch target reaches into the line's padding.
   heading: {
-    minHeight: MIN_TARGET_SIZE,
+    marginTop: -SPACING.md,
     marginRight: -SPACING.sm,
     marginBottom: -SPACING.xs,
     flexDirection: 'row',
@@ -128,6 +154,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1, paddingVertical: SPACING.sm },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  price: { flexBasis: 96, flexGrow: 1, maxWidth: 160 },
-  amount: { marginLeft: 'auto', minWidth: 64 },
+  price: { maxWidth: '100%' },
+  amount: { marginLeft: 'auto' },
 });

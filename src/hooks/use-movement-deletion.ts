@@ -8,15 +8,21 @@ import { useConfirm } from './use-confirm';
 import { useDeleteMovementMutation } from './use-movements';
 import { useNotifySaved } from './use-notify-saved';
 
-/** Returns a function that asks, deletes, and resolves to whether it deleted. */
-export function useConfirmDeleteMovement(): (movement: MovementEntry) => Promise<boolean> {
+export function useMovementDeletion() {
   const { t } = useTranslation();
   const { formatQuantity, formatDay } = useFormatter();
   const confirm = useConfirm();
   const notifySaved = useNotifySaved();
-  const { mutateAsync: deleteMovement } = useDeleteMovementMutation();
+  const { mutateAsync: deleteStoredMovement } = useDeleteMovementMutation();
 
-  return async ({ id, type, productName, quantity, unit, shopName, date }) => {
+  function confirmDeletion({
+    type,
+    productName,
+    quantity,
+    unit,
+    shopName,
+    date,
+  }: MovementEntry): Promise<boolean> {
     const summary = joinParts([
       t(`movements.types.${type}`),
       productName,
@@ -24,15 +30,18 @@ export function useConfirmDeleteMovement(): (movement: MovementEntry) => Promise
       shopName,
       formatDay(date),
     ]);
-    const isConfirmed = await confirm({
+    return confirm({
       title: t('movements.delete.title'),
       message: t('movements.delete.message', { summary }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
-    await deleteMovement(id);
+  }
+
+  async function deleteMovement({ id }: MovementEntry): Promise<void> {
+    await deleteStoredMovement(id);
     notifySaved(t('movements.delete.done'));
-    return true;
-  };
+  }
+
+  return { confirmDeletion, deleteMovement };
 }
