@@ -70,6 +70,7 @@ module.exports = defineConfig([
         {
           patterns: [
             { regex: '^(react|expo|@expo|@react)', message: 'db/ and lib/ must run in plain Node.' },
+            { regex: '^zod$', message: 'Import zod/v3: the root export adds 0.5 MB to a bundle.' },
           ],
         },
       ],

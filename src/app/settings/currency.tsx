@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export default function CurrencyScreen() {
   const notifySaved = useNotifySaved();
   const { mutateAsync: saveCurrency } = useChangeCurrencyMutation();
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(currencySchema),
+    resolver: standardSchemaResolver(currencySchema),
     defaultValues: { currencySymbol, currencyDecimals },
   });
   const typedSymbol = useWatch({ control, name: 'currencySymbol' }).trim();

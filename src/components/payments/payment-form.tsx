@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -52,7 +52,7 @@ export function PaymentForm({ shop, receivableBalance, payment, initialKind = 'p
   }
 
   const { control, handleSubmit, resetField } = useForm({
-    resolver: zodResolver(createPaymentFormSchema(numberFormat)),
+    resolver: standardSchemaResolver(createPaymentFormSchema(numberFormat)),
     defaultValues: {
       kind: payment?.kind ?? initialKind,
       direction: payment && calculateBalanceChange(payment) < 0 ? 'decrease' : 'increase',

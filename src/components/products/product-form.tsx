@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function ProductForm({ edited }: { edited?: EditableProduct }) {
   const { mutateAsync: saveProduct } = useSaveProductMutation(edited?.product.id);
   const { mutateAsync: deleteProduct } = useDeleteProductMutation();
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(createProductFormSchema(formatter.numberFormat)),
+    resolver: standardSchemaResolver(createProductFormSchema(formatter.numberFormat)),
     defaultValues: toFormValues(edited?.product, formatter),
   });
   const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(

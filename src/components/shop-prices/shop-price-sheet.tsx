@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +29,7 @@ export function ShopPriceSheet({ shopId, price, onClose }: ShopPriceSheetProps) 
   const setShopPrice = useSetShopPriceMutation();
   const { productId, productName, standardPrice, shopPrice } = price;
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(createShopPriceFormSchema(numberFormat)),
+    resolver: standardSchemaResolver(createShopPriceFormSchema(numberFormat)),
     defaultValues: { sellPrice: formatAmountInput(shopPrice ?? standardPrice) },
   });
   const { runAction, isRunning } = useActionRunner((error) =>

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function ShopForm({ edited }: { edited?: EditableShop }) {
   const { mutateAsync: saveShop } = useSaveShopMutation(edited?.shop.id);
   const { mutateAsync: deleteShop } = useDeleteShopMutation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createShopFormSchema(formatter.numberFormat)),
+    resolver: standardSchemaResolver(createShopFormSchema(formatter.numberFormat)),
     defaultValues: toFormValues(edited?.shop, formatter),
   });
   const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(

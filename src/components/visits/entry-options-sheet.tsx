@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function EntryOptionsSheet({ store, product, onClose }: EntryOptionsSheet
   const [surplusReason, setSurplusReason] = useState(entry.surplusReason);
   const surplus = calculateSurplus(product, entry);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createEntryOptionsFormSchema(numberFormat)),
+    resolver: standardSchemaResolver(createEntryOptionsFormSchema(numberFormat)),
     defaultValues: {
       returnedQuantity: String(entry.returnedQuantity || ''),
       lostQuantity: String(entry.lostQuantity || ''),

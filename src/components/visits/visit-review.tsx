@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function VisitReview({ sheet }: { sheet: VisitSheet }) {
   const totals = calculateVisitTotals(lines, sheet.previousRevenues);
   const offers = { visit: totals.sellerShare, full: sheet.receivableBalance + totals.sellerShare };
   const { control, handleSubmit } = useForm<VisitPaymentFormValues, unknown, VisitPayment>({
-    resolver: zodResolver(createVisitPaymentFormSchema(numberFormat, offers)),
+    resolver: standardSchemaResolver(createVisitPaymentFormSchema(numberFormat, offers)),
     defaultValues: { choice: 'none', amount: '' },
   });
   const { submitForm, leaveForm, reportInvalidFields, errorMessage, isSaving } = useFormActions(false);

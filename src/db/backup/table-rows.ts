@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { parseBackupCsv } from '@/lib/backup/backup-csv';
 import { BackupError } from '@/lib/errors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ImportProfile } from '@/lib/import/answers';
 import type { Id } from '@/lib/model';

@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_CURRENCY_DECIMALS } from '@/constants/limits';
 import { LANGUAGES } from '@/locales';
@@ -26,8 +26,8 @@ const settingsSchema = z.object({
   themeColor: z.enum(THEME_COLORS),
   lastMovementType: z.enum(MOVEMENT_TYPES).nullable(),
   lastShopId: idField.nullable(),
-  lastBackupAt: z.iso.datetime().nullable(),
-  firstChangeSinceBackupAt: z.iso.datetime().nullable(),
+  lastBackupAt: z.string().datetime().nullable(),
+  firstChangeSinceBackupAt: z.string().datetime().nullable(),
 });
 
 const tableSummarySchema = z.object({
@@ -110,7 +110,7 @@ export function parseManifest<Table extends string>(
   });
   return {
     formatVersion,
-    createdAt: parseValue(z.iso.datetime(), header.createdAt),
+    createdAt: parseValue(z.string().datetime(), header.createdAt),
     settings: parseValue(settingsSchema, readSection('settings')),
     tables: Object.fromEntries(summaries),
   };

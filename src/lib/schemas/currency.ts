@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_CURRENCY_DECIMALS } from '@/constants/limits';
 
@@ -11,7 +11,7 @@ const MAX_SYMBOL_LENGTH = 5;
 export const currencySchema = z.object({
   currencySymbol: z
     .string()
-    .overwrite(normalizeText)
+    .transform(normalizeText)
     .refine((symbol) => countCharacters(symbol) <= MAX_SYMBOL_LENGTH, toIssueMessage('symbolTooLong'))
     .refine((symbol) => !/\d/.test(symbol), toIssueMessage('symbolHasDigits')),
   currencyDecimals: createIntegerField(0, MAX_CURRENCY_DECIMALS, 'invalidValue'),

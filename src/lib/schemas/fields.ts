@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   BASIS_POINTS_PER_WHOLE,
@@ -8,10 +8,13 @@ import {
   MAX_QUANTITY,
   MAX_SHORT_TEXT_LENGTH,
 } from '@/constants/limits';
+import { translations } from '@/locales';
 
 import { isValidDate } from '../dates';
 import { type ValidationCode, ValidationError } from '../errors';
 import { countCharacters, normalizeText } from '../text';
+
+export type SchemaOf<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
 /** Type-checks a validation code where zod accepts any string. */
 export function toIssueMessage(code: ValidationCode): string {
@@ -20,8 +23,8 @@ export function toIssueMessage(code: ValidationCode): string {
 
 function createTextField(maxLength: number, code: ValidationCode) {
   return z
-    .string(toIssueMessage('invalidValue'))
-    .overwrite(normalizeText)
+    .string()
+    .transform(normalizeText)
     .refine((text) => countCharacters(text) <= maxLength, code);
 }
 
@@ -34,15 +37,13 @@ function createOptionalTextField(maxLength: number, code: ValidationCode) {
 
 export function createIntegerField(minimum: number, maximum: number, code: ValidationCode) {
   return z
-    .number(code)
+    .number({ message: code })
     .refine((value) => Number.isInteger(value) && value >= minimum && value <= maximum, code);
 }
 
-export const idField = z
-  .string(toIssueMessage('invalidValue'))
-  .regex(/^\d+$/, toIssueMessage('invalidValue'));
-export const nameField = createTextField(MAX_NAME_LENGTH, 'nameTooLong').min(
-  1,
+export const idField = z.string().regex(/^\d+$/, toIssueMessage('invalidValue'));
+export const nameField = createTextField(MAX_NAME_LENGTH, 'nameTooLong').refine(
+  (name) => name !== '',
   toIssueMessage('nameRequired'),
 );
 export const shortTextField = createOptionalTextField(MAX_SHORT_TEXT_LENGTH, 'textTooLong');
@@ -52,13 +53,16 @@ export const commissionField = createIntegerField(0, BASIS_POINTS_PER_WHOLE, 'co
 export const stockLevelField = createIntegerField(0, MAX_QUANTITY, 'stockLevelOutOfRange');
 export const quantityField = createIntegerField(1, MAX_QUANTITY, 'quantityOutOfRange');
 export const dateField = z
-  .string(toIssueMessage('invalidDate'))
+  .string({ message: toIssueMessage('invalidDate') })
   .refine(isValidDate, toIssueMessage('invalidDate'));
 
 /** Returns the normalized value, or throws a ValidationError for the first issue. */
 export function parseRecord<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input, { error: () => toIssueMessage('invalidValue') });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new ValidationError(issue?.path.join('.') ?? '', issue?.message as ValidationCode);
+  // An issue that no field anticipates, such as a wrong type, has zod's own text instead of a code.
+  const code =
+    issue && issue.message in translations.en.validation ? (issue.message as ValidationCode) : 'invalidValue';
+  throw new ValidationError(issue?.path.join('.') ?? '', code);
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { hasUnitPrice, MOVEMENT_TYPES, type MovementInput, type MovementType, requiresShop } from '../model';
 import {

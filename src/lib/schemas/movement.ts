@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_QUANTITY } from '@/constants/limits';
 
@@ -11,6 +11,7 @@ import {
   noteField,
   priceField,
   toIssueMessage,
+  type SchemaOf,
 } from './fields';
 
 export const movementSchema = z
@@ -27,9 +28,9 @@ export const movementSchema = z
   })
   .refine(({ type, quantity }) => (type === 'adjust' ? quantity !== 0 : quantity > 0), {
     path: ['quantity'],
-    error: toIssueMessage('quantityOutOfRange'),
+    message: toIssueMessage('quantityOutOfRange'),
   })
   .refine(({ type, shopId }) => requiresShop(type) === (shopId !== null), {
     path: ['shopId'],
-    error: toIssueMessage('shopRequired'),
-  }) satisfies z.ZodType<MovementInput>;
+    message: toIssueMessage('shopRequired'),
+  }) satisfies SchemaOf<MovementInput>;

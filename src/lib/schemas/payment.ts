@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_PAYMENT_AMOUNT } from '@/constants/limits';
 
 import type { Id, IsoDate, MinorUnits } from '../model';
-import { createIntegerField, dateField, idField, noteField, toIssueMessage } from './fields';
+import { createIntegerField, dateField, idField, noteField, toIssueMessage, type SchemaOf } from './fields';
 import { createTypedAmountField, type NumberFormat } from './typed-fields';
 
 export const PAYMENT_KINDS = ['payment', 'adjustment'] as const;
@@ -38,7 +38,7 @@ export function toSignedAmount(values: {
   return values.kind === 'adjustment' && values.direction === 'decrease' ? -values.amount : values.amount;
 }
 
-const NOTE_REQUIRED = { path: ['note'], error: toIssueMessage('noteRequired') };
+const NOTE_REQUIRED = { path: ['note'], message: toIssueMessage('noteRequired') };
 
 function hasRequiredNote({ kind, note }: Pick<PaymentInput, 'kind' | 'note'>): boolean {
   return kind === 'payment' || note !== null;
@@ -54,9 +54,9 @@ export const paymentSchema = z
   })
   .refine(({ kind, amount }) => (kind === 'adjustment' ? amount !== 0 : amount > 0), {
     path: ['amount'],
-    error: toIssueMessage('amountOutOfRange'),
+    message: toIssueMessage('amountOutOfRange'),
   })
-  .refine(hasRequiredNote, NOTE_REQUIRED) satisfies z.ZodType<PaymentInput>;
+  .refine(hasRequiredNote, NOTE_REQUIRED) satisfies SchemaOf<PaymentInput>;
 
 export function createTypedPaymentAmountField(numberFormat: NumberFormat) {
   return createTypedAmountField(numberFormat).pipe(
@@ -65,22 +65,19 @@ export function createTypedPaymentAmountField(numberFormat: NumberFormat) {
 }
 
 export function createPaymentFormSchema(numberFormat: NumberFormat) {
-  return (
-    z
-      .object({
-        kind: z.enum(PAYMENT_KINDS),
-        direction: z.enum(ADJUSTMENT_DIRECTIONS),
-        amount: createTypedPaymentAmountField(numberFormat),
-        date: dateField,
-        note: noteField,
-      })
-      // `when` reports a missing note together with an invalid amount.
-      .refine(hasRequiredNote, { ...NOTE_REQUIRED, when: () => true })
-      .transform(({ direction, ...payment }) => ({
-        ...payment,
-        amount: toSignedAmount({ ...payment, direction }),
-      }))
-  );
+  return z
+    .object({
+      kind: z.enum(PAYMENT_KINDS),
+      direction: z.enum(ADJUSTMENT_DIRECTIONS),
+      amount: createTypedPaymentAmountField(numberFormat),
+      date: dateField,
+      note: noteField,
+    })
+    .refine(hasRequiredNote, NOTE_REQUIRED)
+    .transform(({ direction, ...payment }) => ({
+      ...payment,
+      amount: toSignedAmount({ ...payment, direction }),
+    }));
 }
 
 export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEFAULT_UNIT, type ProductInput } from '../model';
-import { nameField, noteField, priceField, shortTextField, stockLevelField } from './fields';
+import { nameField, noteField, priceField, shortTextField, stockLevelField, type SchemaOf } from './fields';
 import { createTypedAmountField, createTypedQuantityField, type NumberFormat } from './typed-fields';
 
 export const productSchema = z.object({
@@ -14,7 +14,7 @@ export const productSchema = z.object({
   lowStockThreshold: stockLevelField,
   notes: noteField,
   archived: z.boolean(),
-}) satisfies z.ZodType<ProductInput>;
+}) satisfies SchemaOf<ProductInput>;
 
 export function createProductFormSchema(numberFormat: NumberFormat) {
   const typedStockLevel = createTypedQuantityField(numberFormat, 0).pipe(stockLevelField);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { priceField } from './fields';
 import { createTypedAmountField, type NumberFormat } from './typed-fields';

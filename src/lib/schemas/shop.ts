@@ -1,7 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SALES_SOURCES, type ShopInput } from '../model';
-import { commissionField, nameField, noteField, shortTextField, toIssueMessage } from './fields';
+import {
+  commissionField,
+  nameField,
+  noteField,
+  shortTextField,
+  toIssueMessage,
+  type SchemaOf,
+} from './fields';
 import { createTypedPercentField, type NumberFormat } from './typed-fields';
 
 // Unlike an ASCII-only pattern, this accepts Thai and Chinese addresses.
@@ -22,7 +29,7 @@ export const shopSchema = z.object({
   salesSource: z.enum(SALES_SOURCES),
   notes: noteField,
   archived: z.boolean(),
-}) satisfies z.ZodType<ShopInput>;
+}) satisfies SchemaOf<ShopInput>;
 
 export function createShopFormSchema(numberFormat: NumberFormat) {
   return shopSchema.extend({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PERCENT_DECIMALS } from '@/constants/limits';
 
@@ -22,7 +22,7 @@ function createTypedNumberField({ decimals, regionSeparator, codes, emptyValue }
     const result = parseTypedDecimal(text, decimals, regionSeparator);
     if (result.ok) return result.value;
     if (result.reason === 'empty' && emptyValue !== undefined) return emptyValue;
-    context.addIssue(codes[result.reason]);
+    context.addIssue({ code: 'custom', message: codes[result.reason] });
     return z.NEVER;
   });
 }

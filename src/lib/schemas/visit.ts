@@ -1,19 +1,19 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SURPLUS_REASONS, type VisitEntry } from '../visits/model';
-import { idField, priceField, stockLevelField } from './fields';
+import { idField, priceField, stockLevelField, type SchemaOf } from './fields';
 import { createTypedAmountField, createTypedQuantityField, type NumberFormat } from './typed-fields';
 
 export const visitEntrySchema = z.object({
   productId: idField,
-  expectedQuantity: z.int().nonnegative(),
+  expectedQuantity: z.number().int().nonnegative(),
   countedQuantity: stockLevelField.nullable(),
   refillQuantity: stockLevelField,
   returnedQuantity: stockLevelField,
   lostQuantity: stockLevelField,
   unitPrice: priceField.nullable(),
   surplusReason: z.enum(SURPLUS_REASONS).nullable(),
-}) satisfies z.ZodType<VisitEntry>;
+}) satisfies SchemaOf<VisitEntry>;
 
 /** Parses a typed quantity. Empty text is 0. */
 export function createVisitQuantityField(numberFormat: NumberFormat) {

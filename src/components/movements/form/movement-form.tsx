@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -63,7 +63,7 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
   >({
     defaultValues: initialValues,
     resolver: (values, ...options) =>
-      zodResolver(createMovementFormSchema(values.type, numberFormat))(values, ...options),
+      standardSchemaResolver(createMovementFormSchema(values.type, numberFormat))(values, ...options),
   });
   const context = useLineContext(control, catalog);
   const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
