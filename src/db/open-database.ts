@@ -4,10 +4,14 @@ import { createDatabase, type Database, type SqlDriver } from './connection';
 import { applyMigrations, getSupportedSchemaVersion } from './migrations';
 import { insertInitialSettings } from './repos/settings';
 
+/** Holds the largest index at 200,000 movements. SQLite's default is 2,000 KiB. */
+const PAGE_CACHE_KIB = 16_000;
+
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA foreign_keys = ON;`;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -${PAGE_CACHE_KIB};`;
 
 /** Migrates the database and, on first run, stores `initialSettings`. Closes `driver` on failure. */
 export async function openDatabase(

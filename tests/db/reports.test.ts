@@ -142,7 +142,7 @@ test('lists the ten products with the highest revenue', async () => {
   expect(products.map((product) => product.revenue)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
 });
 
-test('reads movements only through a range of the covering date index', async () => {
+test('reads movements only through a date range of a covering index', async () => {
   const driver = openNodeDriver(':memory:');
   database = await openTestDatabase(driver);
   const getAll = jest.spyOn(driver, 'getAll');
@@ -153,7 +153,10 @@ test('reads movements only through a range of the covering date index', async ()
   );
 
   const steps = plans.flat().map((step) => step.detail);
-  expect(steps.filter((step) => step.includes('movements'))).toEqual(
-    Array(4).fill('SEARCH movements USING COVERING INDEX movements_by_date (date>? AND date<?)'),
-  );
+  expect(steps.filter((step) => step.includes('movements'))).toEqual([
+    'SEARCH movements USING COVERING INDEX movements_by_shop (shop_id=? AND date>? AND date<?)',
+    'SEARCH movements USING COVERING INDEX movements_by_shop (shop_id=? AND date>? AND date<?)',
+    'SEARCH movements USING COVERING INDEX movements_by_product (product_id=? AND date>? AND date<?)',
+    'SEARCH movements USING COVERING INDEX movements_by_date (date>? AND date<?)',
+  ]);
 });

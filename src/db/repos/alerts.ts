@@ -8,6 +8,7 @@ import { getOldestUnpaidDates } from './oldest-unpaid';
 import { getReceivableBalances, sumReceivableBalances } from './receivable-balances';
 import { getSettings } from './settings';
 import { listShops } from './shops';
+import { AT_SHOPS_QUANTITY, ON_HAND_QUANTITY } from './stock';
 import { listShelfEstimates } from './visits/stock-counts';
 
 export const OVERDUE_AFTER_DAYS = 30;
@@ -36,11 +37,11 @@ export interface AlertOverview {
 }
 
 // The condition is `isLowStock`, applied in SQL so that only the matching rows leave the database.
+// On-hand stock alone rules out most products, and costs far less to sum.
 const SELECT_LOW_STOCK = `
   SELECT name FROM products
-  WHERE archived = 0 AND low_stock_threshold >= opening_on_hand + (
-    SELECT coalesce(sum(on_hand_change + shop_stock_change), 0)
-    FROM movement_effects WHERE product_id = products.id)
+  WHERE archived = 0 AND ${ON_HAND_QUANTITY} <= low_stock_threshold
+    AND ${ON_HAND_QUANTITY} + ${AT_SHOPS_QUANTITY} <= low_stock_threshold
   ORDER BY sort_key, id`;
 
 /** Shelves that a recent sale emptied. Only shelves with a recent sale are summed. */

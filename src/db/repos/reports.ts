@@ -16,26 +16,26 @@ import { listShops } from './shops';
 /** SQLite's LIMIT value for all rows. */
 export const NO_LIMIT = -1;
 
-// In each query the unary plus keeps the planner on the date index, which covers all of its columns.
+// Each query seeks the period in the index that is already grouped its way, so that nothing is sorted.
+// The unary plus keeps the planner off the other indexes.
 
 function listStockActivity(executor: SqlExecutor, range: DateRange): Promise<ShopStockActivity[]> {
   return executor.getAll(
     `SELECT CAST(shop_id AS TEXT) AS shopId, sum(iif(type = 'restock', quantity, 0)) AS unitsRestocked,
        sum(iif(type = 'loss', quantity * unit_cost, 0)) AS lostStockCost
-     FROM movements WHERE date BETWEEN ? AND ? AND +type IN ('restock', 'loss') GROUP BY +shop_id`,
+     FROM shops CROSS JOIN movements ON shop_id = shops.id
+     WHERE date BETWEEN ? AND ? AND +type IN ('restock', 'loss') GROUP BY shops.id`,
     [range.from, range.to],
   );
 }
 
 function listProductSales(executor: SqlExecutor, range: DateRange, limit: number): Promise<ProductSales[]> {
   return executor.getAll(
-    `SELECT CAST(product_id AS TEXT) AS productId, name, sku, unit, unitsSold, revenue
-     FROM (
-       SELECT product_id, sum(units_sold) AS unitsSold, sum(revenue) AS revenue
-       FROM movement_effects WHERE date BETWEEN ? AND ? AND +unit_price IS NOT NULL GROUP BY +product_id
-     ) AS sales
-     CROSS JOIN products ON products.id = sales.product_id
-     ORDER BY revenue DESC, sort_key, products.id LIMIT ?`,
+    `SELECT CAST(products.id AS TEXT) AS productId, name, sku, unit,
+       sum(units_sold) AS unitsSold, sum(revenue) AS revenue
+     FROM products CROSS JOIN movement_effects ON product_id = products.id
+     WHERE date BETWEEN ? AND ? AND +unit_price IS NOT NULL
+     GROUP BY products.id ORDER BY sum(revenue) DESC, sort_key, products.id LIMIT ?`,
     [range.from, range.to, limit],
   );
 }

@@ -4,6 +4,7 @@ import { type Id, serializeStockKey, type StockKey } from '@/lib/model';
 
 import type { SqlExecutor, Transaction } from '../connection';
 import { ID_LIST, STOCK_KEY_LIST, toIdList, toStockKeyList } from '../sql';
+import { ON_HAND_QUANTITY } from './stock';
 
 interface StockLevel {
   shopId: Id | null;
@@ -25,10 +26,7 @@ const SELECT_STOCK_LEVELS = `
   CROSS JOIN movement_effects AS effects ON effects.shop_id = shops.id AND effects.product_id = products.id
   GROUP BY shops.id, products.id
   UNION ALL
-  SELECT NULL, NULL, CAST(id AS TEXT), name,
-    opening_on_hand +
-      (SELECT coalesce(sum(on_hand_change), 0) FROM movement_effects WHERE product_id = products.id),
-    0
+  SELECT NULL, NULL, CAST(id AS TEXT), name, ${ON_HAND_QUANTITY}, 0
   FROM products WHERE id IN (${ID_LIST})`;
 
 export function listStockLevels(executor: SqlExecutor, keys: readonly StockKey[], condition: string) {

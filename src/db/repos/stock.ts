@@ -4,6 +4,18 @@ import type { SqlExecutor } from '../connection';
 import { type ArchivableRow, decodeArchived } from '../sql';
 import { SHOP_SELL_PRICE } from './price-defaults';
 
+/**
+ * The on-hand stock of the `products` row in scope. No priced movement changes it, and leaving those out
+ * selects an index that is a fraction of the size.
+ */
+export const ON_HAND_QUANTITY = `(products.opening_on_hand + (
+  SELECT coalesce(sum(on_hand_change), 0) FROM movement_effects
+  WHERE product_id = products.id AND unit_price IS NULL))`;
+
+/** The stock at all shops of the `products` row in scope. */
+export const AT_SHOPS_QUANTITY =
+  '(SELECT coalesce(sum(shop_stock_change), 0) FROM movement_effects WHERE product_id = products.id)';
+
 export interface StockTotals {
   unitsOnHand: number;
   unitsAtShops: number;
@@ -43,19 +55,24 @@ export interface ShelfStock {
 
 export function getStockTotals(executor: SqlExecutor): Promise<StockTotals> {
   return executor.getOne(
-    `SELECT (SELECT coalesce(sum(opening_on_hand), 0) FROM products) + coalesce(sum(on_hand_change), 0) AS unitsOnHand,
-       coalesce(sum(shop_stock_change), 0) AS unitsAtShops
-     FROM movement_effects`,
+    `SELECT (SELECT coalesce(sum(${ON_HAND_QUANTITY}), 0) FROM products) AS unitsOnHand,
+       (SELECT coalesce(sum(shop_stock_change), 0) FROM movement_effects) AS unitsAtShops`,
   );
 }
 
 export function getProductStockTotals(executor: SqlExecutor, productId: Id): Promise<StockTotals> {
   return executor.getOne(
-    `SELECT (SELECT opening_on_hand FROM products WHERE id = ?) + coalesce(sum(on_hand_change), 0) AS unitsOnHand,
-       coalesce(sum(shop_stock_change), 0) AS unitsAtShops
-     FROM movement_effects WHERE product_id = ?`,
-    [productId, productId],
+    `SELECT ${ON_HAND_QUANTITY} AS unitsOnHand, ${AT_SHOPS_QUANTITY} AS unitsAtShops FROM products WHERE id = ?`,
+    [productId],
   );
+}
+
+/** Returns the on-hand stock of every product, by product id. */
+export async function getOnHandQuantities(executor: SqlExecutor): Promise<Map<Id, number>> {
+  const rows = await executor.getAll<{ id: Id; quantity: number }>(
+    `SELECT CAST(id AS TEXT) AS id, ${ON_HAND_QUANTITY} AS quantity FROM products`,
+  );
+  return new Map(rows.map(({ id, quantity }) => [id, quantity]));
 }
 
 /** Lists every product, archived ones included, by name. */
@@ -64,13 +81,8 @@ export async function listProductStock(executor: SqlExecutor): Promise<ProductSt
     `SELECT CAST(id AS TEXT) AS id, name, sku, unit, sell_price AS sellPrice,
        low_stock_threshold AS lowStockThreshold, archived,
        name_key || ' ' || coalesce(sku_key, '') AS searchKey,
-       opening_on_hand + coalesce(on_hand, 0) AS unitsOnHand, coalesce(at_shops, 0) AS unitsAtShops
-     FROM products
-     LEFT JOIN (
-       SELECT product_id, sum(on_hand_change) AS on_hand, sum(shop_stock_change) AS at_shops
-       FROM movement_effects GROUP BY product_id
-     ) AS totals ON totals.product_id = products.id
-     ORDER BY sort_key, products.id`,
+       ${ON_HAND_QUANTITY} AS unitsOnHand, ${AT_SHOPS_QUANTITY} AS unitsAtShops
+     FROM products ORDER BY sort_key, products.id`,
   );
   return rows.map(decodeArchived);
 }

@@ -5,7 +5,7 @@ import type { SqlExecutor } from '../connection';
 import { applyPriceDefaults } from '../repos/price-defaults';
 import { listProducts } from '../repos/products';
 import { listShops } from '../repos/shops';
-import { listProductStock, listStockAtShop } from '../repos/stock';
+import { getOnHandQuantities, listStockAtShop } from '../repos/stock';
 
 export type Catalog = Awaited<ReturnType<typeof getCatalog>>;
 
@@ -28,11 +28,7 @@ export async function getLineLimits(
   shopId: Id | null,
 ): Promise<LineLimits> {
   if (type === 'restock' || type === 'adjust') {
-    const products = await listProductStock(executor);
-    return {
-      availableQuantities: new Map(products.map((product) => [product.id, product.unitsOnHand])),
-      defaultPrices: new Map(),
-    };
+    return { availableQuantities: await getOnHandQuantities(executor), defaultPrices: new Map() };
   }
   const shelves = shopId === null ? [] : await listStockAtShop(executor, shopId);
   const pricedLines = hasUnitPrice(type) ? shelves.map(({ productId }) => ({ type, shopId, productId })) : [];

@@ -10,6 +10,7 @@ import { applyPriceDefaults, SHOP_SELL_PRICE } from '../price-defaults';
 import { getReceivableBalance } from '../receivable-balances';
 import { getShop } from '../shops';
 import { listPeriodRevenues } from '../statements';
+import { ON_HAND_QUANTITY } from '../stock';
 import { listDraftEntries } from './drafts';
 import { getLastVisitDate } from './records';
 import { getCountedSales, listShelfEstimates } from './stock-counts';
@@ -28,9 +29,7 @@ function listStockRows(executor: SqlExecutor, shopId: Id, productIds?: readonly 
        (SELECT coalesce(sum(units_sold), 0) FROM ${shelfEffects}) AS unitsSold,
        (SELECT iif(type = 'sale', date, NULL) FROM ${shelfEffects} ORDER BY date DESC, id DESC LIMIT 1)
          AS finalSaleDate,
-       opening_on_hand +
-         (SELECT coalesce(sum(on_hand_change), 0) FROM movement_effects WHERE product_id = products.id)
-         AS onHandQuantity
+       ${ON_HAND_QUANTITY} AS onHandQuantity
      FROM shops
      CROSS JOIN products
      LEFT JOIN shop_prices ON shop_prices.shop_id = shops.id AND shop_prices.product_id = products.id
