@@ -38,7 +38,7 @@ async function setUpScene(app: PreviewApp, scene: Scene, language: Language): Pr
       await app.callControl('setMode', name as keyof NonNullable<Scene['modes']>, mode);
     }
     if (scene.url) await app.callControl('navigate', scene.url);
-    if (scene.modes?.sqlite !== 'stallReads') await app.page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (scene.modes?.sqlite !== 'stallReads' && scene.modes?.billing !== 'slow') await app.waitUntilLoaded();
   }
   await scene.prepare?.(app);
   await app.page.waitForTimeout(LAYOUT_DELAY_MS);
