@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_DIRECTORY } from '../scripts/expo-cli';
 
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 300;
@@ -26,28 +27,16 @@ async function isServing(url: string): Promise<boolean> {
 }
 
 /** Starts the dev entry's bundler, unless PREVIEW_URL names one that is running. */
-export async function startPreviewServer({ isOptimized = false } = {}): Promise<PreviewServer> {
+export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const child = spawn(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'start',
-      'dev',
-      '--offline',
-      '--port',
-      String(port),
-      ...(isOptimized ? ['--no-dev', '--minify'] : []),
-    ],
-    {
-      cwd: path.join(__dirname, '..', '..'),
-      env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--port', String(port)], {
+    cwd: PROJECT_DIRECTORY,
+    env: EXPO_ENVIRONMENT,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const stop = () => void child.kill();
   process.once('exit', stop);
 

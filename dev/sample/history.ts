@@ -1,5 +1,6 @@
 import type { MovementType } from '@/lib/model';
 
+import { createRandom } from '../random';
 import { isRunningOut, SAMPLE_PRODUCTS, SAMPLE_SHOPS, type SampleProduct, type SampleShop } from './catalog';
 
 export const HISTORY_DAYS = 120;
@@ -43,15 +44,6 @@ const INCIDENTS: PlannedMovement[] = [
   { daysAgo: 2, type: 'loss', shopIndex: 2, productIndex: 2, quantity: 1, note: 'Tester' },
   { daysAgo: 1, type: 'return', shopIndex: 1, productIndex: 23, quantity: 2 },
 ];
-
-/** A Park-Miller generator of numbers from 0 to 1. */
-function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-}
 
 /** Appends one product's history at one shop to `movements`, and returns its count at the latest visit. */
 function simulateShelf(
@@ -111,7 +103,7 @@ function simulateShelf(
 
 /** Returns the same history on every call, oldest first. */
 export function planSampleHistory(): SampleHistory {
-  const random = createRandom(20_270_128);
+  const random = createRandom(20_270_127).nextFraction;
   const movements: PlannedMovement[] = SAMPLE_PRODUCTS.flatMap((product, productIndex) =>
     (isRunningOut(product) ? [] : PRODUCTION_DAYS_AGO).map((daysAgo) => ({
       daysAgo: daysAgo + (productIndex % 9),

@@ -1,10 +1,9 @@
 import path from 'node:path';
 
-import type { Browser } from 'playwright-core';
-
+import { DEFAULT_PREFERENCES } from '@/lib/settings';
 import type { Language } from '@/locales';
 
-import { openPreviewApp, type PreviewApp } from '../browser/preview-app';
+import type { PreviewApp } from '../browser/preview-app';
 import type { Scene } from './scene';
 
 export interface Variant {
@@ -25,13 +24,20 @@ export const VARIANTS: Record<string, Variant> = {
 };
 
 const CURRENCY_SYMBOLS: Record<Language, string> = { en: '$', th: '฿', zh: '¥' };
+const SET_UP_VIEWPORT = { width: 390, height: 844 };
+// The page is reused, so each scene first reverts what an earlier one may have stored.
+const INITIAL_SETTINGS = { ...DEFAULT_PREFERENCES, currencyDecimals: 2, lastUpdateCheckAt: null };
 const LAYOUT_DELAY_MS = 350;
 
 async function setUpScene(app: PreviewApp, scene: Scene, language: Language): Promise<void> {
+  await app.page.setViewportSize(SET_UP_VIEWPORT);
   await app.launch(`/${scene.launchQuery ?? ''}`);
   if (scene.launchQuery === undefined) {
     await app.callControl('hidePanel');
-    await app.callControl('updateSettings', { currencySymbol: CURRENCY_SYMBOLS[language] });
+    await app.callControl('updateSettings', {
+      ...INITIAL_SETTINGS,
+      currencySymbol: CURRENCY_SYMBOLS[language],
+    });
     await app.callControl('loadData', scene.data ?? 'sample');
     await app.callControl('setPlan', scene.plan ?? 'premium');
     for (const [name, mode] of Object.entries(scene.modes ?? {})) {
@@ -53,13 +59,9 @@ interface CaptureRequest {
 }
 
 /** Writes `<variant>/<scene>.png` for each variant, and returns the page's errors. */
-export async function captureScene(
-  browser: Browser,
-  baseUrl: string,
-  request: CaptureRequest,
-): Promise<string[]> {
+export async function captureScene(app: PreviewApp, request: CaptureRequest): Promise<string[]> {
   const { scene, language, variants, outputDirectory } = request;
-  const app = await openPreviewApp(browser, baseUrl, language);
+
   const errors = await setUpScene(app, scene, language).then(
     () => [],
     (error: unknown) => [String(error)],
@@ -70,6 +72,5 @@ export async function captureScene(
     await app.page.waitForTimeout(LAYOUT_DELAY_MS);
     await app.page.screenshot({ path: path.join(outputDirectory, name, `${scene.name}.png`) });
   }
-  await app.close();
-  return [...errors, ...app.consoleErrors];
+  return [...errors, ...app.consoleErrors.splice(0)];
 }

@@ -5,7 +5,8 @@ import { parseArgs } from 'node:util';
 import { groupBy } from '@/lib/collections';
 
 import { launchChromium } from '../browser/chromium';
-import { startPreviewServer } from '../browser/preview-server';
+import { startExportServer } from '../browser/export-server';
+import { openPreviewApp } from '../browser/preview-app';
 import { captureScene, VARIANTS } from './capture';
 import { writeContactSheets } from './contact-sheet';
 import type { Scene } from './scene';
@@ -30,27 +31,24 @@ async function main(): Promise<void> {
   });
   const scenes = await loadScenes(new RegExp(values.scenes));
   const variants = Object.entries(VARIANTS).filter(([name]) => values.variants.split(',').includes(name));
-  const variantsByLanguage = [...groupBy(variants, ([, variant]) => variant.language)];
-  const requests = scenes.flatMap((scene) =>
-    variantsByLanguage.map(([language, sharedVariants]) => ({
-      scene,
-      language,
-      variants: sharedVariants,
-      outputDirectory: OUTPUT_DIRECTORY,
-    })),
-  );
 
-  const server = await startPreviewServer({ isOptimized: true });
+  const server = await startExportServer();
   const browser = await launchChromium();
-  async function runWorker(): Promise<void> {
-    for (let request = requests.shift(); request; request = requests.shift()) {
-      for (const error of await captureScene(browser, server.url, request)) {
-        console.error(`${request.scene.name} (${request.language}): ${error}`);
-        process.exitCode = 1;
+  for (const [language, sharedVariants] of groupBy(variants, ([, variant]) => variant.language)) {
+    const pendingScenes = [...scenes];
+    const runWorker = async () => {
+      const app = await openPreviewApp(browser, server.url, language);
+      for (let scene = pendingScenes.shift(); scene; scene = pendingScenes.shift()) {
+        const request = { scene, language, variants: sharedVariants, outputDirectory: OUTPUT_DIRECTORY };
+        for (const error of await captureScene(app, request)) {
+          console.error(`${scene.name} (${language}): ${error}`);
+          process.exitCode = 1;
+        }
       }
-    }
+      await app.close();
+    };
+    await Promise.all(Array.from({ length: Number(values.jobs) }, runWorker));
   }
-  await Promise.all(Array.from({ length: Number(values.jobs) }, runWorker));
 
   for (const [name] of variants) {
     const imagePaths = scenes.map((scene) => path.join(OUTPUT_DIRECTORY, name, `${scene.name}.png`));

@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { sumBy } from '@/lib/collections';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import { exportBundle, PROJECT_DIRECTORY } from './expo-cli';
+
 const MAX_ANDROID_BYTES = 8_500_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\//;
 // The Hermes compiler has no build for Linux on Arm.
@@ -13,14 +13,7 @@ const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'a
 function exportPlatform(platform: string): string[] {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', platform);
   const options = ['--platform', platform, '--output-dir', outputDirectory, '--source-maps'];
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', ...options, ...(canCompileBytecode ? [] : ['--no-bytecode'])],
-    {
-      cwd: PROJECT_DIRECTORY,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  exportBundle(PROJECT_DIRECTORY, canCompileBytecode ? options : [...options, '--no-bytecode']);
   return readdirSync(outputDirectory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));

@@ -15,7 +15,7 @@ export default [
   {
     name: 'splash',
     launchQuery: '?sqlite=stallReads',
-    prepare: (app) => app.page.getByRole('img').first().waitFor({ state: 'attached' }),
+    prepare: (app) => app.page.locator('img').first().waitFor({ state: 'attached' }),
   },
   {
     name: 'splash-error',
