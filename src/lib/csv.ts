@@ -16,7 +16,7 @@ interface LiteralCell {
 /** A string is the seller's text, and is protected from being read as a formula or a number. */
 export type CsvCell = string | number | LiteralCell | null;
 
-/** Leading apostrophes are looked past, so that escaping stays reversible for text that has its own. */
+/** Ignores leading apostrophes, so that escaping stays reversible for text that has its own. */
 function needsTextPrefix(text: string): boolean {
   const content = text.replace(/^'+/, '');
   return FORMULA_START.test(content) || (NUMBER_OR_DATE.test(content) && !SHORT_INTEGER.test(content));

@@ -162,7 +162,7 @@ describe('export, backup and restore', () => {
   });
 });
 
-describe('mistakes in the arguments', () => {
+describe('invalid arguments', () => {
   it.each([
     [[], 'COMMAND is required'],
     [['sumary'], '"sumary"'],

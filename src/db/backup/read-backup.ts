@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { assertBackupSize, hasZipSignature, readArchiveEntry } from '@/lib/backup/archive';
+import { assertBackupSize, readArchiveEntry } from '@/lib/backup/archive';
 import {
   type BackupManifest,
   getTableFileName,
@@ -8,6 +8,7 @@ import {
   parseManifest,
   updateChecksum,
 } from '@/lib/backup/manifest';
+import { hasSignature, ZIP_SIGNATURE } from '@/lib/bytes';
 import { sumBy } from '@/lib/collections';
 import { BackupError } from '@/lib/errors';
 import type { ProgressCallback } from '@/lib/progress';
@@ -61,7 +62,9 @@ export async function readBackup(
   onProgress?: ProgressCallback,
 ): Promise<VerifiedBackup> {
   assertBackupSize(archive.length);
-  const manifestBytes = hasZipSignature(archive) ? readArchiveEntry(archive, MANIFEST_FILE_NAME) : undefined;
+  const manifestBytes = hasSignature(archive, ZIP_SIGNATURE)
+    ? readArchiveEntry(archive, MANIFEST_FILE_NAME)
+    : undefined;
   if (!manifestBytes) throw new BackupError('notABackup');
   const backup = { ...parseManifest(strFromU8(manifestBytes), SCHEMA_VERSION, RECORD_TABLES), archive };
 

@@ -6,6 +6,7 @@ import { type ProgressCallback, scaleProgress } from '@/lib/progress';
 
 import type { Database, Transaction } from '../connection';
 import { updateSettings } from '../repos/settings';
+import { ON_HAND_QUANTITY } from '../repos/stock';
 import { RECORD_TABLES, type RecordTable } from '../tables';
 import { getBackupRowCounts, readTableFiles, trackFileProgress, type VerifiedBackup } from './read-backup';
 import { countRows, hasRecords, listColumns, type RowCounts } from './table-info';
@@ -16,7 +17,7 @@ const INSERT_PROGRESS_SHARE = 0.7;
 
 const SELECT_PRODUCT_WITH_INVALID_STOCK = `
   SELECT name FROM products
-  WHERE opening_on_hand + (SELECT coalesce(sum(on_hand_change), 0) FROM movement_effects WHERE product_id = products.id) < 0
+  WHERE ${ON_HAND_QUANTITY} < 0
     OR id IN (
       SELECT product_id FROM movement_effects GROUP BY shop_id, product_id
       HAVING sum(shop_stock_change) < 0 OR sum(units_sold) < 0
@@ -28,7 +29,7 @@ export function isRestorable(backup: VerifiedBackup, currentRowCounts: RowCounts
   return hasRecords(getBackupRowCounts(backup)) || !hasRecords(currentRowCounts);
 }
 
-/** Blames a constraint failure on `file`. Any other error, such as a full disk, is not the file's fault. */
+/** Attributes a constraint failure to `file`. Any other error, such as a full disk, is rethrown unchanged. */
 function rethrowForFile(file: string) {
   return (cause: unknown): never => {
     if (!String(cause).includes('constraint failed')) throw cause;

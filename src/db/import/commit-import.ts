@@ -7,11 +7,12 @@ import { type ProgressCallback, scaleProgress } from '@/lib/progress';
 import type { Transaction } from '../connection';
 import { applyMovementChange, createBatch, deleteBatch } from '../repos/movement-changes';
 import { createPayments } from '../repos/payments';
-import { createProducts, deleteProduct, updateProduct } from '../repos/products';
+import { createProducts, updateProduct } from '../repos/products';
 import { getReceivableBalances } from '../repos/receivable-balances';
-import { createShops, deleteShop, updateShop } from '../repos/shops';
+import { createShops, updateShop } from '../repos/shops';
 import { ROWS_PER_INSERT } from '../sql';
 import type { WriteContext } from '../write';
+import { deleteUnusedRecords } from './delete-records';
 import { getRecordsRevision } from './plan-import';
 import { deleteImportProfile, saveImportProfile, saveProductMatches } from './profiles';
 import { insertReportedSales } from './reported-sales';
@@ -120,8 +121,8 @@ export async function undoImport(
   context: WriteContext,
 ): Promise<void> {
   if (result.batchId !== null) await deleteBatch(transaction, result.batchId, context);
-  for (const id of result.addedProductIds) await deleteProduct(transaction, id);
-  for (const id of result.addedShopIds) await deleteShop(transaction, id);
+  await deleteUnusedRecords(transaction, 'products', result.addedProductIds);
+  await deleteUnusedRecords(transaction, 'shops', result.addedShopIds);
   // The report may have been undone because it was misread, so the next one is asked about again.
   if (result.reportShopId !== null) await deleteImportProfile(transaction, result.reportShopId);
 }

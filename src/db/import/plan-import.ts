@@ -48,7 +48,7 @@ async function loadStoredRecords(
     profile: reportShopId === undefined ? null : await getImportProfile(executor, reportShopId),
     productMatches: reportShopId === undefined ? new Map() : await getProductMatches(executor, reportShopId),
     listMovements: ({ from, to }) => executor.getAll<StoredMovement>(SELECT_MOVEMENTS, [from, to]),
-    getRecordedSales: (shopId, period) => getRecordedSales(executor, shopId, period),
+    getRecordedSales: (shopId, period, onProgress) => getRecordedSales(executor, shopId, period, onProgress),
     listStockLevels: (keys) => listStockLevels(executor, keys, 'TRUE'),
     listDefaultPrices: (keys) => applyPriceDefaults(executor, keys),
   };

@@ -1,23 +1,21 @@
 import { splitIntoChunks } from '@/lib/collections';
 import type { ReportedSale } from '@/lib/import/plan';
-import type { RecordedSales, RecordedUnits, ReportedUnits } from '@/lib/import/stored-records';
-import type { DateRange, Id } from '@/lib/model';
+import type { RecordedSales, ReportedUnits, UnreportedUnits } from '@/lib/import/stored-records';
+import type { DateRange, Id, IsoDate } from '@/lib/model';
 import type { ProgressCallback } from '@/lib/progress';
 
 import type { SqlExecutor, Transaction } from '../connection';
 import { insertRows, ROWS_PER_INSERT } from '../sql';
 
-// The first visit after a period books the sales of the period's last days.
 const SELECT_UNREPORTED_UNITS = `
   SELECT CAST(movements.id AS TEXT) AS movementId, type, CAST(product_id AS TEXT) AS productId,
     quantity - (SELECT coalesce(sum(unit_count), 0) FROM reported_sales
-      WHERE movement_id = movements.id AND parent_id IS NULL) AS availableUnits
+      WHERE movement_id = movements.id AND parent_id IS NULL) AS availableUnits,
+    iif(batches.source IN ('visit', 'variance'), date, ?) AS latestSaleDate
   FROM movements CROSS JOIN batches ON batches.id = movements.batch_id
-  WHERE shop_id = ? AND +type IN ('sale', 'refund')
-    AND date BETWEEN ? AND coalesce((SELECT min(date) FROM visits WHERE shop_id = ? AND date > ?), ?)
-    AND (date <= ? OR batches.source IN ('visit', 'variance'))
-    AND availableUnits > 0
-  ORDER BY date, movements.id`;
+  WHERE shop_id = ? AND +type IN ('sale', 'refund') AND date BETWEEN ? AND ?
+    AND date <= latestSaleDate AND availableUnits > 0
+  ORDER BY latestSaleDate, date, movements.id`;
 
 const SELECT_REPORTED_UNITS = `
   SELECT CAST(id AS TEXT) AS id, CAST(movement_id AS TEXT) AS movementId, type,
@@ -26,24 +24,48 @@ const SELECT_REPORTED_UNITS = `
     unit_count - (SELECT coalesce(sum(unit_count), 0) FROM reported_sales AS children
       WHERE children.parent_id = reported_sales.id) AS availableUnits
   FROM reported_sales
-  WHERE shop_id = ? AND to_date >= ? AND from_date <= ?
-  ORDER BY to_date, reported_sales.id`;
+  WHERE shop_id = ? AND (to_date, reported_sales.id) > (?, ?) AND from_date <= ?
+  ORDER BY to_date, reported_sales.id LIMIT ?`;
+
+export const REPORTED_UNITS_PAGE_SIZE = 5000;
+
+async function listReportedUnits(
+  executor: SqlExecutor,
+  shopId: Id,
+  { from, to }: DateRange,
+  onProgress: ProgressCallback,
+): Promise<ReportedUnits[]> {
+  const reportedUnits: ReportedUnits[] = [];
+  for (;;) {
+    const cursor = reportedUnits.at(-1) ?? { to: from, id: '0' };
+    const parameters = [shopId, cursor.to, cursor.id, to, REPORTED_UNITS_PAGE_SIZE];
+    const page = await executor.getAll<ReportedUnits>(SELECT_REPORTED_UNITS, parameters);
+    reportedUnits.push(...page);
+    if (page.length < REPORTED_UNITS_PAGE_SIZE) return reportedUnits;
+    // The row count is unknown, so this call only yields.
+    await onProgress(0);
+  }
+}
 
 export async function getRecordedSales(
   executor: SqlExecutor,
   shopId: Id,
   { from, to }: DateRange,
+  onProgress: ProgressCallback,
 ): Promise<RecordedSales> {
+  // The first visit after a period books the sales of the period's last days.
+  const { nextVisitDate } = await executor.getOne<{ nextVisitDate: IsoDate | null }>(
+    'SELECT min(date) AS nextVisitDate FROM visits WHERE shop_id = ? AND date > ?',
+    [shopId, to],
+  );
   return {
-    unreported: await executor.getAll<RecordedUnits>(SELECT_UNREPORTED_UNITS, [
+    unreported: await executor.getAll<UnreportedUnits>(SELECT_UNREPORTED_UNITS, [
+      to,
       shopId,
       from,
-      shopId,
-      to,
-      to,
-      to,
+      nextVisitDate ?? to,
     ]),
-    reported: await executor.getAll<ReportedUnits>(SELECT_REPORTED_UNITS, [shopId, from, to]),
+    reported: await listReportedUnits(executor, shopId, { from, to }, onProgress),
   };
 }
 

@@ -1,13 +1,12 @@
-import { strFromU8, unzipSync, Zip, ZipDeflate } from 'fflate';
+import { unzipSync, Zip, ZipDeflate } from 'fflate';
 
+import { BYTES_PER_MEGABYTE } from '../bytes';
 import { BackupError } from '../errors';
 import type { ChunkSink } from '../files';
 
 export const MAX_BACKUP_MEGABYTES = 200;
 const MAX_ENTRY_MEGABYTES = 64;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
 // Higher levels take about twice as long, for a file that is little smaller.
 const COMPRESSION_LEVEL = 1;
 
@@ -36,10 +35,6 @@ export function createArchiveWriter(write: ChunkSink): ArchiveWriter {
     },
     close: () => zip.end(),
   };
-}
-
-export function hasZipSignature(bytes: Uint8Array): boolean {
-  return strFromU8(bytes.subarray(0, ZIP_SIGNATURE.length), true) === ZIP_SIGNATURE;
 }
 
 /**

@@ -18,7 +18,7 @@ interface StatementRow {
   line?: StatementLine;
 }
 
-/** Payments and adjustments are listed one by one, in place of their totals. */
+/** Payments and adjustments are listed individually, instead of their totals. */
 function listBalanceRows(
   { balances, payments }: Statement,
   row: BalanceRow,

@@ -34,7 +34,7 @@ export interface ImportAnswers {
   shopMatches?: ManualMatches;
   skipUnmatched?: boolean;
   skipInvalid?: boolean;
-  /** Skips the shops or products that the free plan has no room for. */
+  /** Skips the shops or products that exceed the free plan's limit. */
   skipOverLimit?: boolean;
   /** Consent to overwrite existing shops or products with the file's values. */
   updateExisting?: boolean;

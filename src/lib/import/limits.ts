@@ -1,5 +1,3 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
 export const MAX_IMPORT_FILE_MEGABYTES = 40;
 export const MAX_CSV_ROWS = 250_000;
 export const MAX_XLSX_ROWS = 25_000;

@@ -1,41 +1,4 @@
-import { groupBy, sumBy } from '../collections';
-import { MOVEMENT_TYPES } from '../model';
-import { calculateSalesTotals, type SalesSubtotal } from '../money';
-import type { ImportPlan, ImportQuestion, PlannedMovement, PlanTotals, SkippedRow, SkipReason } from './plan';
-import { UNIT_EFFECTS } from './planning/stock-projection';
-
-function sumSales(movements: readonly PlannedMovement[]): SalesSubtotal {
-  const sumPerUnitSold = (getValue: (movement: PlannedMovement) => number) =>
-    sumBy(
-      movements,
-      (movement) => UNIT_EFFECTS[movement.type].unitsSold * movement.quantity * getValue(movement),
-    );
-  return {
-    shopId: movements[0]?.shopId ?? '',
-    commissionBasisPoints: movements[0]?.commissionBasisPoints ?? 0,
-    unitsSold: sumPerUnitSold(() => 1),
-    revenue: sumPerUnitSold((movement) => movement.unitPrice ?? 0),
-    costOfGoodsSold: sumPerUnitSold((movement) => movement.unitCost),
-  };
-}
-
-export function calculatePlanTotals(movements: readonly PlannedMovement[]): PlanTotals {
-  const sales = movements.filter((movement) => movement.unitPrice !== null);
-  const salesByRate = groupBy(sales, (sale) => `${sale.shopId}:${sale.commissionBasisPoints}`);
-  const salesTotals = calculateSalesTotals([...salesByRate.values()].map(sumSales));
-  const movementsByType = groupBy(movements, (movement) => movement.type);
-  const dates = [...new Set(movements.map((movement) => movement.date))].sort();
-  const [from, to] = [dates[0], dates.at(-1)];
-  return {
-    ...salesTotals,
-    dateRange: from && to ? { from, to } : null,
-    sellerShare: salesTotals.revenue - salesTotals.commission,
-    types: MOVEMENT_TYPES.filter((type) => movementsByType.has(type)).map((type) => ({
-      type,
-      unitCount: sumBy(movementsByType.get(type) ?? [], (movement) => movement.quantity),
-    })),
-  };
-}
+import type { ImportPlan, ImportQuestion, SkippedRow, SkipReason } from './plan';
 
 /** A report that only matches recorded sales still has those matches to save. */
 export function hasChanges({ readyRowCount, reportedSales }: ImportPlan): boolean {

@@ -59,7 +59,7 @@ export interface UnmatchedItem {
   isSkipped: boolean;
 }
 
-/** Units that the file's rows take out of a stock beyond what it holds. */
+/** Units by which the file's rows would make a stock negative. */
 export interface MissingStock extends StockKey {
   productName: string;
   /** Null for on-hand stock. */

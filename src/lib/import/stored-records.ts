@@ -10,6 +10,7 @@ import type {
   Shop,
   StockKey,
 } from '../model';
+import type { ProgressCallback } from '../progress';
 import type { ImportProfile } from './answers';
 
 export interface StoredMovement extends StockKey {
@@ -25,12 +26,17 @@ export interface StoredStockLevel extends StockKey {
 }
 
 /** Recorded units of one movement that a sales report may list too. */
-export interface RecordedUnits {
+interface RecordedUnits {
   movementId: Id;
   type: 'sale' | 'refund';
   productId: Id;
   /** The units that no more precisely dated report has listed. */
   availableUnits: number;
+}
+
+export interface UnreportedUnits extends RecordedUnits {
+  /** A visit's date, since its count includes no later sale. For any other sale, the period's last day. */
+  latestSaleDate: IsoDate;
 }
 
 /** Units that an earlier report listed. */
@@ -43,7 +49,7 @@ export interface ReportedUnits extends RecordedUnits, DateRange {
 
 export interface RecordedSales {
   /** Entered by hand in the period, or booked by a visit up to the first one after it. */
-  unreported: RecordedUnits[];
+  unreported: UnreportedUnits[];
   /** Listed by reports that overlap the period. */
   reported: ReportedUnits[];
 }
@@ -63,7 +69,7 @@ export interface StoredRecords {
   /** Product ids by item key. */
   productMatches: ReadonlyMap<string, Id>;
   listMovements(range: DateRange): Promise<StoredMovement[]>;
-  getRecordedSales(shopId: Id, period: DateRange): Promise<RecordedSales>;
+  getRecordedSales(shopId: Id, period: DateRange, onProgress: ProgressCallback): Promise<RecordedSales>;
   /** Returns each key's shop stock, if it has any movement, and each product's on-hand stock. */
   listStockLevels(keys: readonly StockKey[]): Promise<StoredStockLevel[]>;
   listDefaultPrices(keys: readonly PriceKey[]): Promise<(PriceKey & PriceSnapshot)[]>;

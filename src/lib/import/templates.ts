@@ -13,7 +13,9 @@ export const TEMPLATE_FIELDS: Record<ImportKind, readonly OwnField[]> = {
   shops: FIELDS_BY_KIND.shops,
   products: FIELDS_BY_KIND.products.filter((field) => field !== 'variant'),
   'opening-stock': FIELDS_BY_KIND['opening-stock'].filter((field) => field !== 'variant'),
-  movements: FIELDS_BY_KIND.movements.filter((field) => field !== 'variant' && field !== 'amount'),
+  movements: FIELDS_BY_KIND.movements.filter(
+    (field) => field !== 'variant' && field !== 'amount' && field !== 'discount',
+  ),
   sales: ['date', 'product', 'sku', 'quantity', 'amount'],
 };
 

@@ -57,17 +57,27 @@ describe('products', () => {
     expect(plan.readyRowCount).toBe(2);
   });
 
+  it.each(['Total stock', 'Total 2 items', 'รวม 2 รายการ', '共计'])(
+    'skips a row labelled %s',
+    async (label) => {
+      const plan = await previewImport(database, 'products', `Name,Price,Stock\nMug,5,3\n${label},5,3`);
+      expect(listSkipReasons(plan)).toEqual([[3, 'totals']]);
+    },
+  );
+
   it('keeps products that share a name but not a SKU', async () => {
     const plan = await runImport(database, 'products', 'Name,SKU,Price\nMug,A,5\nMug,B,6\nMug,,7');
     expect(plan.readyRowCount).toBe(3);
   });
 
-  it('skips a repeated row, and rejects one that contradicts an earlier row', async () => {
-    const plan = await previewImport(database, 'products', 'Name,SKU,Price\nMug,A,5\nMug,A,5\nBowl,a,6');
-    expect(listSkipReasons(plan)).toEqual([
-      [3, 'repeated'],
-      [4, 'conflictsWithEarlierRow'],
-    ]);
+  it('skips a repeated row', async () => {
+    const plan = await previewImport(database, 'products', 'Name,SKU,Price\nMug,A,5\nMug,A,5');
+    expect(listSkipReasons(plan)).toEqual([[3, 'repeated']]);
+  });
+
+  it('rejects a row that contradicts an earlier row', async () => {
+    const plan = await previewImport(database, 'products', 'Name,SKU,Price\nMug,A,5\nBowl,a,6');
+    expect(listSkipReasons(plan)).toEqual([[3, 'conflictsWithEarlierRow']]);
   });
 
   it('rejects a barcode that a spreadsheet has turned into scientific notation', async () => {
@@ -92,12 +102,16 @@ describe('existing records', () => {
     expect(await listProducts(database)).toMatchObject([{ sellPrice: 10000 }]);
   });
 
-  it('updates the filled cells with consent, but never the starting quantity', async () => {
+  it('updates only the filled cells with consent', async () => {
     await addProduct(database, { sku: 'F-1' });
     await runImport(database, 'products', NEW_PRICE, { updateExisting: true });
-    expect(await listProducts(database)).toMatchObject([
-      { sku: 'F-1', sellPrice: 12000, costPrice: 5000, openingOnHand: 20 },
-    ]);
+    expect(await listProducts(database)).toMatchObject([{ sku: 'F-1', sellPrice: 12000, costPrice: 5000 }]);
+  });
+
+  it('never updates the starting quantity', async () => {
+    await addProduct(database);
+    await runImport(database, 'products', NEW_PRICE, { updateExisting: true });
+    expect(await listProducts(database)).toMatchObject([{ openingOnHand: 20 }]);
   });
 
   it('updates a shop with consent', async () => {

@@ -1,6 +1,6 @@
 import { markImportPaid, undoImport } from '@/db/import/commit-import';
 import { listProducts } from '@/db/repos/products';
-import { InsufficientStockError, OperationCancelledError } from '@/lib/errors';
+import { InsufficientStockError, OperationCancelledError, RecordInUseError } from '@/lib/errors';
 
 import {
   buildDatedReport,
@@ -15,6 +15,7 @@ import {
 import {
   addMovements,
   addProduct,
+  addShop,
   dumpDatabase,
   openTestDatabase,
   runWrite,
@@ -65,6 +66,15 @@ describe('undoing', () => {
     const { result } = await runImport(database, 'products', readFixture('products.csv'));
     await undo(database, result);
     expect(await listProducts(database)).toMatchObject([{ name: 'Fig candle', sellPrice: 10000 }]);
+  });
+
+  it.each(['shops', 'products'])('is refused when one of the added %s has a movement', async (kind) => {
+    const database = await openTestDatabase();
+    const { result } = await runImport(database, kind, readFixture(`${kind}.csv`));
+    await addProduct(database);
+    await addShop(database);
+    await addMovements(database, { type: 'restock', shopId: '1', productId: '1', quantity: 1 });
+    await expect(undo(database, result)).rejects.toThrow(RecordInUseError);
   });
 
   it('removes the sales, the missing delivery and the payment', async () => {

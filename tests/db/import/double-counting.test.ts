@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { undoImport } from '@/db/import/commit-import';
+import { REPORTED_UNITS_PAGE_SIZE } from '@/db/import/reported-sales';
 import { undoVisit } from '@/db/repos/visits/records';
 
 import {
@@ -41,6 +42,12 @@ describe('dated reports', () => {
     ]);
     expect(await getUnitsSold()).toBe(2);
   });
+
+  it('finds duplicates beyond the first page of imported rows', async () => {
+    const report = buildDatedReport(...Array(REPORTED_UNITS_PAGE_SIZE + 1).fill(SALE));
+    await importReport(report, { addMissingStock: true });
+    expect((await previewReport(report)).readyRowCount).toBe(0);
+  }, 30_000);
 
   it('adds a third occurrence of an imported row', async () => {
     await importReport(buildDatedReport(SALE, SALE));
@@ -139,6 +146,25 @@ describe('sales that are already recorded', () => {
     await bookVisit('2027-01-25', 4, 48);
     await importReport(THREE_AND_THREE);
     expect(await getUnitsSold()).toBe(10);
+  });
+
+  it('does not let a visit cover a row that is dated after it', async () => {
+    await bookVisit('2027-01-10', 5);
+    await importReport(THREE_AND_THREE);
+    expect(await getUnitsSold()).toBe(8);
+  });
+
+  it('lets a visit cover a row of its own day', async () => {
+    await bookVisit('2027-01-12', 5);
+    await importReport(THREE_AND_THREE);
+    expect(await getUnitsSold()).toBe(6);
+  });
+
+  it('keeps a sale entered by hand for the rows that a visit cannot cover', async () => {
+    await addMovements(database, { type: 'sale', ...shelf, quantity: 3, date: '2027-01-06' });
+    await bookVisit('2027-01-10', 3, 47);
+    await importReport(THREE_AND_THREE);
+    expect(await getUnitsSold()).toBe(6);
   });
 
   it('shares one visit’s units between two reports', async () => {

@@ -13,50 +13,11 @@ import { commitPlan, DECEMBER, openStockedDatabase, readFixture } from '../../su
 import { WRITE_CONTEXT } from '../../support/test-database';
 
 const SEED = 2027;
-const TOKENS = [
-  ...[
-    '0',
-    '1',
-    '12',
-    '31',
-    '000',
-    '2026',
-    '2569',
-    '999999999',
-    '๕',
-    '５',
-    '.',
-    ',',
-    '-',
-    '/',
-    ':',
-    ' ',
-    '(',
-    ')',
-    '%',
-    '$',
-    '฿',
-  ],
-  ...[
-    'e',
-    'Jan',
-    'ม.ค.',
-    '年',
-    '"',
-    "'",
-    '\n',
-    ';',
-    '\t',
-    'Name',
-    'Price',
-    'Qty',
-    'Date',
-    'Sale',
-    'Refund',
-    'Total',
-    '__proto__',
-  ],
-];
+const NUMBER_TOKENS = ['0', '1', '12', '31', '000', '2026', '2569', '999999999', '๕', '５'];
+const SYMBOL_TOKENS = ['.', ',', '-', '/', ':', ' ', '(', ')', '%', '$', '฿'];
+const SYNTAX_TOKENS = ['e', 'Jan', 'ม.ค.', '年', '"', "'", '\n', ';', '\t'];
+const KEYWORD_TOKENS = ['Name', 'Price', 'Qty', 'Date', 'Sale', 'Refund', 'Total', '__proto__'];
+const TOKENS = [...NUMBER_TOKENS, ...SYMBOL_TOKENS, ...SYNTAX_TOKENS, ...KEYWORD_TOKENS];
 const tokenText = fc.array(fc.constantFrom(...TOKENS), { maxLength: 7 }).map((tokens) => tokens.join(''));
 const cell = fc.oneof({ arbitrary: tokenText, weight: 6 }, fc.string({ unit: 'binary' }), fc.double());
 

@@ -15,29 +15,10 @@ import { runImport } from '../../support/imports';
 import { addMovements, addProduct, addShop, openTestDatabase } from '../../support/test-database';
 
 const DATA_SETS = ['shops', 'products', 'movements'];
-const TEXT_PARTS = [
-  ...[
-    '"',
-    ',',
-    ';',
-    '\t',
-    '\n',
-    '\r\n',
-    '\r',
-    ' ',
-    '=',
-    "'",
-    '+',
-    '-',
-    '@',
-    '＝',
-    '="1"',
-    '0017',
-    '1.5E+10',
-    '1,250',
-  ],
-  ...['🕯️', 'น้ำ', '蜡烛', 'É', 'a', 'Total', 'รวม', 'Name', 'Regular', '\uFFFD'],
-];
+const CSV_SYNTAX = ['"', ',', ';', '\t', '\n', '\r\n', '\r', ' '];
+const SPREADSHEET_SYNTAX = ['=', "'", '+', '-', '@', '＝', '="1"', '0017', '1.5E+10', '1,250'];
+const WORDS = ['🕯️', 'น้ำ', '蜡烛', 'É', 'a', 'Total', 'รวม', 'Name', 'Regular', '\uFFFD'];
+const TEXT_PARTS = [...CSV_SYNTAX, ...SPREADSHEET_SYNTAX, ...WORDS];
 
 const hostileText = fc
   .array(fc.constantFrom(...TEXT_PARTS), { minLength: 1, maxLength: 4 })

@@ -58,7 +58,12 @@ describe('dates', () => {
     expect(listSkipReasons(await previewDates(['2027-01-29']))).toEqual([[2, 'futureDate']]);
   });
 
-  it('dates an undated report on the last day of its period, or today if that is earlier', async () => {
+  it('dates an undated report on the last day of its period', async () => {
+    const plan = await previewReport(buildSummaryReport(1, 5), { period: DECEMBER });
+    expect(plan.movements[0].date).toBe('2026-12-31');
+  });
+
+  it('dates an undated report today when its period has not ended', async () => {
     const period = { from: '2027-01-01', to: '2027-01-31' };
     const plan = await previewReport(buildSummaryReport(1, 5), { period });
     expect(plan.movements[0].date).toBe('2027-01-28');
@@ -158,10 +163,13 @@ describe('amounts', () => {
     expect((await getTotals(database)).revenue).toBe(20000);
   });
 
-  it('asks for the amount column when money is under an unknown header', async () => {
-    const plan = await previewReport('Item,Sold,Takings\nFig candle,2,48.00', { period: DECEMBER });
-    expect(plan.questions).toEqual([{ type: 'column', field: 'amount' }]);
-  });
+  it.each(['48.00', '47.5', '1,250.00', '$48'])(
+    'asks for the amount column when %s is under an unknown header',
+    async (amount) => {
+      const plan = await previewReport(`Item,Sold,Takings\nFig candle,2,"${amount}"`, { period: DECEMBER });
+      expect(plan.questions).toEqual([{ type: 'column', field: 'amount' }]);
+    },
+  );
 
   it('asks which of two equally named columns is meant', async () => {
     const plan = await previewReport('Item,Qty,Amount,Amount\nFig candle,2,48,34', { period: DECEMBER });
@@ -180,9 +188,29 @@ describe('rows that are not this shop’s sales', () => {
     ]);
   });
 
-  it('rejects a positive row whose status is Refunded', async () => {
-    const plan = await previewReport('Date,Product,Quantity,Status\n2027-01-05,Fig candle,2,Refunded');
-    expect(listSkipReasons(plan)).toEqual([[2, 'refundedSale']]);
+  it.each(['Refunded', 'Partially refunded', 'Returned', 'คืนเงินแล้ว', '已退款'])(
+    'rejects a positive row whose status is %s',
+    async (status) => {
+      const plan = await previewReport(`Date,Product,Quantity,Status\n2027-01-05,Fig candle,2,${status}`);
+      expect(listSkipReasons(plan)).toEqual([[2, 'refundedSale']]);
+    },
+  );
+
+  it('skips the commission and payout lines below the totals', async () => {
+    const content = `${buildSummaryReport(1, 30)}\nSubtotal,1,30\nCommission 30%,,9\n\nDue to you,,21`;
+    expect(listSkipReasons(await previewReport(content, { period: DECEMBER }))).toEqual([
+      [3, 'totals'],
+      [4, 'totals'],
+      [6, 'totals'],
+    ]);
+  });
+
+  it('does not take a product without a quantity for a line of the totals', async () => {
+    const content = `${buildSummaryReport(1, 30)}\nSubtotal,1,30\nFig candle,,30`;
+    expect(listSkipReasons(await previewReport(content, { period: DECEMBER }))).toContainEqual([
+      4,
+      'emptyCell',
+    ]);
   });
 
   it('rejects a delivery', async () => {

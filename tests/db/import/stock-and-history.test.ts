@@ -1,3 +1,4 @@
+import { addDays } from '@/lib/dates';
 import { MOVEMENT_TYPES } from '@/lib/model';
 import { UNIT_EFFECTS } from '@/lib/import/planning/stock-projection';
 
@@ -87,6 +88,15 @@ describe('movement history', () => {
     expect((await previewRows(RESTOCK, RESTOCK, RESTOCK)).readyRowCount).toBe(2);
   });
 
+  it('finds duplicates on any number of dates', async () => {
+    const rows = Array.from(
+      { length: 70 },
+      (_, index) => `${addDays('2026-01-01', index)},Adjust,,Fig candle,1,`,
+    );
+    await runImport(database, 'movements', [HEADER, ...rows].join('\n'));
+    expect((await previewRows(...rows)).readyRowCount).toBe(0);
+  });
+
   it('takes the current price, cost and commission for empty cells', async () => {
     const plan = await previewRows(RESTOCK, '2026-11-03,Sale,Harbor Books,Fig candle,1,');
     expect(plan.movements[1]).toMatchObject({ unitPrice: 2400, unitCost: 950, commissionBasisPoints: 3000 });
@@ -109,6 +119,12 @@ describe('movement history', () => {
       `${HEADER},Commission\n${sale},7.20\n${sale},30\n${sale},25%`,
     );
     expect(listSkipReasons(plan)).toEqual([[2, 'ambiguousPercent']]);
+  });
+
+  it('asks for the price column when money is under an unknown header', async () => {
+    const content = `Date,Type,Shop,Product,Quantity,Sold for\n${RESTOCK}\n2026-11-03,Sale,Harbor Books,Fig candle,1,7.50`;
+    const plan = await previewImport(database, 'movements', content);
+    expect(plan.questions).toEqual([{ type: 'column', field: 'unitPrice' }]);
   });
 
   it('splits a line total that does not divide', async () => {

@@ -31,6 +31,10 @@ const VARIATIONS = {
   'UTF-16BE': (rows) => Buffer.from(`\uFEFF${toCsv(rows)}`, 'utf16le').swap16(),
   'upper-case headers': ([header, ...rows]) => toCsv([header.map((cell) => cell.toUpperCase()), ...rows]),
   'padded cells': (rows) => toCsv(rows.map((row) => row.map((cell) => ` ${cell}  `))),
+  'a space before quoted cells': (rows) =>
+    toCsv(rows.map((row) => row.map((cell) => (/[",\n]/.test(cell) ? cell : `<${cell}>`))))
+      .replaceAll('<', ' "')
+      .replaceAll('>', '"'),
   'title rows': (rows) => `sep=;\nMy stock, December\n\n${toCsv(rows, { delimiter: ';' })}`,
   'empty rows': (rows) => toCsv(rows.flatMap((row) => [row, [], row.map(() => '')])),
   'a repeated header': (rows) => toCsv([...rows.slice(0, 2), rows[0], ...rows.slice(2)]),

@@ -1,12 +1,12 @@
 import { zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 
+import { BYTES_PER_MEGABYTE } from '@/lib/bytes';
 import { OperationCancelledError } from '@/lib/errors';
 import { encodeChunk } from '@/lib/files';
 import { detectLayout } from '@/lib/import/columns/layout';
 import { readImportFile } from '@/lib/import/files/read-file';
 import {
-  BYTES_PER_MEGABYTE,
   MAX_CSV_ROWS,
   MAX_IMPORT_FILE_MEGABYTES,
   MAX_UNPACKED_XLSX_MEGABYTES,
@@ -85,6 +85,19 @@ describe('XLSX', () => {
       sheets: [{ name: 'A', columns, data: [{ rate: 0.07, sku: 17, sum: 0.1 + 0.2 }] }],
     });
     expect((await readRows(workbook)).at(-1)).toEqual(['7%', '0017', 0.3]);
+  });
+
+  it.each([
+    [100 / 3, '#,##0.00', 33.33],
+    [-1.005, '"$"0.00', -1.01],
+    [1 / 3, '0.00%', '33.33%'],
+    [12.5, '0', 12.5],
+    [812345678, '000-000-0000', '0812345678'],
+  ])('reads %d in the format %s as %s', async (value, numFmt, expectedCell) => {
+    const workbook = await writeXlsx({
+      sheets: [{ name: 'A', columns: [{ key: 'value', numFmt }], data: [{ value }] }],
+    });
+    expect((await readRows(workbook)).at(-1)).toEqual([expectedCell]);
   });
 
   it('chooses the visible sheet that has the expected columns', async () => {

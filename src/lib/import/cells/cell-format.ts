@@ -2,17 +2,17 @@ import { PERCENT_DECIMALS } from '@/constants/limits';
 
 import type { DecimalSeparator } from '../../decimal';
 import type { ImportAnswers } from '../answers';
-import { type Field, isMapped, NUMBER_FIELDS } from '../columns/fields';
-import { inferAmountType } from '../columns/header-aliases';
+import { type Field, isMapped, NUMBER_FIELDS, QUANTITY_FIELDS } from '../columns/fields';
+import { inferAmountType } from '../columns/header-meanings';
 import type { TableLayout } from '../columns/layout';
 import { getMappedHeaderKey } from '../columns/recognize-columns';
 import type { CellFormat, ImportQuestion } from '../plan';
 import { collectDateOrderEvidence } from './dates';
+import type { FieldValues } from './field-values';
 import { collectSeparatorEvidence, type NumberKind } from './numbers';
-import { collectFieldValues, type TableRow } from './table-rows';
 
 interface FormatSource {
-  rows: readonly TableRow[];
+  fieldValues: FieldValues;
   layout: TableLayout;
   answers: ImportAnswers;
   currencyDecimals: number;
@@ -20,17 +20,10 @@ interface FormatSource {
 
 export interface ResolvedCellFormat {
   cellFormat: CellFormat;
-  /** The separators of columns that settle their own. They override the format's. */
+  /** The separators that a column's own cells determine. They override `cellFormat.decimalSeparator`. */
   columnSeparators: Map<Field, DecimalSeparator>;
   questions: ImportQuestion[];
 }
-
-const QUANTITY_FIELDS: readonly Field[] = [
-  'openingOnHand',
-  'lowStockThreshold',
-  'quantity',
-  'refundedQuantity',
-];
 
 export function getNumberFormat(
   field: Field,
@@ -41,16 +34,16 @@ export function getNumberFormat(
   return { kind: 'amount', decimals: currencyDecimals };
 }
 
-function resolveDateOrder({ rows, layout, answers }: FormatSource) {
-  const { orders, example } = collectDateOrderEvidence(collectFieldValues(rows, layout, 'date'));
+function resolveDateOrder({ fieldValues, layout, answers }: FormatSource) {
+  const { orders, example } = collectDateOrderEvidence(fieldValues.get('date') ?? []);
   if (orders.length === 0) return { dateOrder: null, question: null };
   const rememberedOrder = orders.find((order) => order === layout.profile?.dateOrder);
   const dateOrder = answers.dateOrder ?? (orders.length === 1 ? orders[0] : rememberedOrder) ?? null;
   return { dateOrder, question: dateOrder ? null : ({ type: 'dateOrder', example, orders } as const) };
 }
 
-/** A column decides its own separator. One that cannot follows the other columns, then the profile. */
-function resolveSeparators({ rows, layout, answers, currencyDecimals }: FormatSource) {
+/** A column's cells determine its separator. If they are ambiguous, the other columns do, then the profile. */
+function resolveSeparators({ fieldValues, layout, answers, currencyDecimals }: FormatSource) {
   const columnSeparators = new Map<Field, DecimalSeparator>();
   if (answers.decimalSeparator) {
     return { decimalSeparator: answers.decimalSeparator, columnSeparators, question: null };
@@ -61,7 +54,7 @@ function resolveSeparators({ rows, layout, answers, currencyDecimals }: FormatSo
   for (const field of NUMBER_FIELDS) {
     const numberFormat = getNumberFormat(field, currencyDecimals);
     const hasThreeDecimals = numberFormat.kind === 'quantity' && layout.format?.hasDecimalQuantities === true;
-    const values = collectFieldValues(rows, layout, field);
+    const values = fieldValues.get(field) ?? [];
     const { separators, example } = collectSeparatorEvidence(values, { ...numberFormat, hasThreeDecimals });
     const [separator] = separators;
     if (separators.size > 1) conflictExample ??= example;
@@ -78,7 +71,7 @@ function resolveSeparators({ rows, layout, answers, currencyDecimals }: FormatSo
   return { decimalSeparator, columnSeparators, question };
 }
 
-/** The seller confirms a shop's amount column once, and again when another column takes its place. */
+/** The seller confirms a shop's amount column once, and again when that column's header changes. */
 export function getRememberedAmountType({ headerKeys, mapping, profile }: TableLayout) {
   const amountKey = isMapped(mapping, 'amount')
     ? getMappedHeaderKey(headerKeys, mapping, 'amount')

@@ -13,8 +13,8 @@ const FIRST_SHORT_BUDDHIST_YEAR = 50;
 /** Day zero of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = '1899-12-30';
 
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/;
-const TIME_OF_DAY = /(?:,? +(?:at )?|(?:(\d)t))(?:[上下]午 ?)?\d{1,2}:\d{2}.*$/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +|^วัน[^\d\s]+ ?| ?(星期|周)[一二三四五六日天]/;
+const TIME_OF_DAY = /(?:,? +(?:at |เวลา ?)?|(\d)t|日)(?:[上下]午 ?)?\d{1,2}(?::\d{2}.*|\.\d{2} ?น\.?)$/;
 const ERA = /พ\.ศ\. ?|ค\.ศ\. ?/;
 const SERIAL_DATE = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2}) ?[日号.]?$|^(\d{4})(\d{2})(\d{2})$/;
@@ -39,7 +39,8 @@ function buildNamedMonthDate(year?: string, monthName = '', day?: string): IsoDa
   return buildDate(year, MONTHS_BY_NAME.get(toHeaderKey(monthName)), day);
 }
 
-function toDateText(cell: Cell): string {
+/** Removes the weekday, the time of day and the era. */
+export function toDateText(cell: Cell): string {
   const text = normalizeDigits(String(cell)).toLowerCase();
   return text.replace(/^'/, '').replace(WEEKDAY, '').replace(TIME_OF_DAY, '$1').replace(ERA, '');
 }

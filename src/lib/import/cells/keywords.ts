@@ -32,10 +32,11 @@ const TYPES_BY_KEYWORD = new Map(
 const TRUE_KEYWORDS = listKeywords(({ columns }) => columns.yes, 'y|true|1|x|✓|archived');
 const FALSE_KEYWORDS = listKeywords(({ columns }) => columns.no, 'n|false|0|active|ไม่ใช่|');
 const CANCELLED_KEYWORDS = toHeaderKeys(
-  'cancelled|canceled|void|voided|ยกเลิก|ยกเลิกแล้ว|已取消|取消|作废|已作废',
+  'cancelled|canceled|void|voided|ยกเลิก|failed|declined|ยกเลิกแล้ว|已取消|取消|作废|已作废|交易关闭',
 );
+const REFUNDED_STATUS = /refund|returned|คืนเงิน|คืนสินค้า|退款|退货/;
 const TOTAL_LABEL =
-  /^((grand|sub)?totals?(sales|amount)?|sum|(ยอด)?รวม(ทั้งหมด|ทั้งสิ้น|ยอด)?|合计|总计|小计|合計|總計)$/;
+  /^((grand|sub)?totals?(sales|amount|due|sold|stock|value|\d*(items?|units?))?|sum|(ยอด)?รวม(ทั้งหมด|ทั้งสิ้น|ยอด|เงิน)?(\d+รายการ)?|合计|总计|共计|小计|合計|總計)$/;
 
 export function parseMovementType(cell: Cell): MovementType | null {
   return TYPES_BY_KEYWORD.get(toHeaderKey(cell)) ?? null;
@@ -49,6 +50,10 @@ export function parseBoolean(cell: Cell): boolean | null {
 
 export function isCancelledStatus(cell: Cell): boolean {
   return CANCELLED_KEYWORDS.includes(toHeaderKey(cell));
+}
+
+export function isRefundedStatus(cell: Cell): boolean {
+  return REFUNDED_STATUS.test(toHeaderKey(cell));
 }
 
 export function isTotalLabel(cell: Cell): boolean {

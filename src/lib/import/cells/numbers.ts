@@ -68,14 +68,16 @@ interface EvidenceOptions {
   hasThreeDecimals: boolean;
 }
 
+function canParseWith(digits: string, separator: DecimalSeparator): boolean {
+  return parseScaledDecimal(digits, UNLIMITED_DECIMALS, separator).ok;
+}
+
 function classifyCell(cell: string, options: EvidenceOptions): DecimalSeparator | 'either' | null {
   const { digits } = splitNumber(cell, options.kind);
   const loneSeparator = LONE_SEPARATOR.exec(digits)?.[1] as DecimalSeparator | undefined;
   if (loneSeparator === undefined) {
-    const fitsPoint = parseScaledDecimal(digits, UNLIMITED_DECIMALS, '.').ok;
-    const fitsComma = parseScaledDecimal(digits, UNLIMITED_DECIMALS, ',').ok;
-    if (fitsPoint === fitsComma) return null;
-    return fitsPoint ? '.' : ',';
+    if (canParseWith(digits, '.') === canParseWith(digits, ',')) return null;
+    return canParseWith(digits, '.') ? '.' : ',';
   }
   if (options.hasThreeDecimals || options.kind === 'percent') return loneSeparator;
   // With fewer decimals, `4.995` may still be an unrounded price, which is a thousand times smaller.
@@ -100,9 +102,10 @@ export function collectSeparatorEvidence(cells: Iterable<Cell>, options: Evidenc
   return { separators, example: separators.size === 0 ? example : null };
 }
 
-/** Whether a cell can only be money: it has a currency or two decimals. */
+/** Whether a cell can only be money: it has a currency, or one or two decimals. */
 export function isMoneyCell(cell: Cell): boolean {
   const text = String(cell);
-  if (!/^\d[\d., ]*$/.test(splitNumber(text, 'amount').digits)) return false;
-  return /^\d+[.,]\d\d$/.test(text) || UNITS.amount.test(text);
+  const { digits } = splitNumber(text, 'amount');
+  if (!canParseWith(digits, '.') && !canParseWith(digits, ',')) return false;
+  return /[.,]\d\d?$/.test(digits) || UNITS.amount.test(text);
 }

@@ -1,9 +1,11 @@
+import { PERCENT_DECIMALS } from '@/constants/limits';
+
 import { unescapeTextCell } from '../../csv';
 import { memoize } from '../../memoize';
 import type { IsoDate, MovementType } from '../../model';
 import { normalizeText, toSearchKey } from '../../text';
 import type { Field } from '../columns/fields';
-import { isRateHeader } from '../columns/header-aliases';
+import { isRateHeader } from '../columns/header-meanings';
 import type { TableLayout } from '../columns/layout';
 import { getMappedHeaderKey } from '../columns/recognize-columns';
 import { type Cell, isFilledCell } from '../files/sheet';
@@ -40,6 +42,10 @@ function toCellText(cell: Cell): string {
   return normalizeText(EXCEL_TEXT_FORMULA.exec(text)?.[1] ?? unescapeTextCell(text));
 }
 
+function isBelowOnePercent(basisPoints: number): boolean {
+  return basisPoints > 0 && basisPoints < ONE_PERCENT_IN_BASIS_POINTS;
+}
+
 interface ReaderOptions extends ResolvedCellFormat {
   layout: TableLayout;
   currencyDecimals: number;
@@ -60,10 +66,10 @@ export function createRowReader({
   const parseText = memoize(toCellText);
   const parseType = memoize(parseMovementType);
   const parseDate = memoize((cell: Cell) => parseDateCell(cell, cellFormat.dateOrder ?? 'dmy'));
+  const getSeparator = (field: Field) => columnSeparators.get(field) ?? cellFormat.decimalSeparator ?? '.';
   const getNumberParser = memoize((field: Field) => {
     const { kind, decimals } = getNumberFormat(field, currencyDecimals);
-    const separator = columnSeparators.get(field) ?? cellFormat.decimalSeparator ?? '.';
-    return memoize((cell: Cell) => parseNumberCell(cell, kind, decimals, separator));
+    return memoize((cell: Cell) => parseNumberCell(cell, kind, decimals, getSeparator(field)));
   });
   const defaultVariantKeys = layout.format?.defaultVariants?.map(toSearchKey) ?? [];
 
@@ -71,8 +77,9 @@ export function createRowReader({
     return layout.mapping[field]?.map((index) => cells[index]).filter(isFilledCell) ?? [];
   }
 
-  function getCell(row: TableRow, field: Field): Cell | null {
-    return listCells(row, field)[0] ?? null;
+  function getCell({ cells }: TableRow, field: Field): Cell | null {
+    const columnIndex = layout.mapping[field]?.find((index) => isFilledCell(cells[index]));
+    return columnIndex === undefined ? null : (cells[columnIndex] ?? null);
   }
 
   function createError(row: TableRow, field: Field, code: RowProblem['code']): InvalidRowError {
@@ -108,7 +115,9 @@ export function createRowReader({
   }
 
   const readAnyDate = readWith(parseDate, 'invalidDate');
-  const hasRateHeader = isRateHeader(getMappedHeaderKey(layout.headerKeys, layout.mapping, 'commission'));
+  const hasRateHeader = memoize((field: Field) =>
+    isRateHeader(getMappedHeaderKey(layout.headerKeys, layout.mapping, field)),
+  );
   const readAnyType = readWith(parseType, 'unknownType');
 
   return {
@@ -150,13 +159,24 @@ export function createRowReader({
       return names.filter((name) => !defaultVariantKeys.includes(toSearchKey(name))).join(' / ') || null;
     },
 
-    isMarkedAsRate: (row: TableRow) => hasRateHeader || PERCENT_SIGN.test(String(getCell(row, 'commission'))),
+    isMarkedAsRate: (row: TableRow, field: Field) =>
+      hasRateHeader(field) || PERCENT_SIGN.test(String(getCell(row, field))),
+
+    /** Returns basis points. With no percent sign in the cell, 0.1 may mean 10%. */
+    readDiscountRate(row: TableRow): number {
+      const cell = getCell(row, 'discount') ?? 0;
+      const result = parseNumberCell(cell, 'percent', PERCENT_DECIMALS, getSeparator('discount'));
+      const basisPoints = result.ok ? Math.abs(result.value) : null;
+      if (basisPoints === null || (isBelowOnePercent(basisPoints) && !PERCENT_SIGN.test(String(cell)))) {
+        throw createError(row, 'discount', 'ambiguousDiscount');
+      }
+      return basisPoints;
+    },
 
     /** With no percent sign in the cell or its header, 0.3 may mean 30%. */
     readCommission(row: TableRow): number | null {
       const basisPoints = readNumber(row, 'commission');
-      if (basisPoints === null || basisPoints <= 0 || basisPoints >= ONE_PERCENT_IN_BASIS_POINTS)
-        return basisPoints;
+      if (basisPoints === null || !isBelowOnePercent(basisPoints)) return basisPoints;
       const headerKey = getMappedHeaderKey(layout.headerKeys, layout.mapping, 'commission');
       if (PERCENT_SIGN.test(`${headerKey}${getCell(row, 'commission')}`)) return basisPoints;
       throw createError(row, 'commission', 'ambiguousPercent');

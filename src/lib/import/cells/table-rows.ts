@@ -1,10 +1,12 @@
 import { memoize } from '../../memoize';
-import type { Field } from '../columns/fields';
 import { toHeaderKey } from '../columns/header-key';
+import { isMoneyHeader } from '../columns/header-meanings';
 import type { TableLayout } from '../columns/layout';
 import { type Cell, isFilledCell } from '../files/sheet';
+import { HEADER_SEARCH_ROWS } from '../limits';
 import type { SkippedRow } from '../plan';
 import { isTotalLabel } from './keywords';
+import { isMoneyCell } from './numbers';
 
 export interface TableRow {
   /** As a spreadsheet shows it. */
@@ -16,12 +18,7 @@ export interface TableRow {
 const EMPTY_OR_RULE = /^[-=_*~`]*$/;
 const FIGURE_OR_SYMBOL = /\d|^[^a-z\u0E01-\u0E2E\u4E00-\u9FFF]*$/i;
 
-/** Joined exports and printed pages repeat the header row. */
-function isRepeatedHeader(cells: readonly Cell[], headerKeys: readonly string[]): boolean {
-  return headerKeys.length > 1 && headerKeys.every((key, index) => key === toHeaderKey(cells[index] ?? ''));
-}
-
-/** Returns a function that says why a row is not data, or null when it is. */
+/** Returns a function, to call for each row in order, that says why a row is not data, or null when it is. */
 export function createRowClassifier(
   rows: readonly Cell[][],
   layout: TableLayout,
@@ -36,6 +33,11 @@ export function createRowClassifier(
     Infinity,
   );
 
+  const getKey = memoize(toHeaderKey);
+  // Joined exports and printed pages repeat the header row.
+  const isRepeatedHeader = (cells: readonly Cell[]) =>
+    headerKeys.length > 1 && headerKeys.every((key, index) => key === getKey(cells[index] ?? ''));
+
   const productKeys = new Set(productNames.map(toHeaderKey));
   const isLabel = memoize((cell: Cell) => isTotalLabel(cell) && !productKeys.has(toHeaderKey(cell)));
   const isFigure = (cell: Cell) => FIGURE_OR_SYMBOL.test(String(cell));
@@ -43,10 +45,17 @@ export function createRowClassifier(
   const isTotalsRow = (cells: readonly Cell[]) =>
     cells.every((cell) => isFigure(cell) || isLabel(cell)) && cells.some(isLabel);
 
+  // A report's totals continue with lines such as its commission, which have no quantity, date or product.
+  const itemIndexes = mapping.quantity && [...mapping.quantity, ...(mapping.date ?? [])];
+  const isFooterRow = (cells: readonly Cell[]) =>
+    itemIndexes?.every((index) => !/\d/.test(String(cells[index] ?? ''))) === true &&
+    !cells.some((cell) => isFilledCell(cell) && productKeys.has(getKey(cell)));
+  let isInTotals = false;
+
   return ({ rowNumber, cells }: TableRow): SkippedRow | null => {
-    if (rowNumber <= headerRowIndex || isRepeatedHeader(cells, headerKeys))
-      return { rowNumber, reason: 'heading' };
-    if (isTotalsRow(cells)) return { rowNumber, reason: 'totals' };
+    if (rowNumber <= headerRowIndex || isRepeatedHeader(cells)) return { rowNumber, reason: 'heading' };
+    isInTotals = isTotalsRow(cells) || (isInTotals && isFooterRow(cells));
+    if (isInTotals) return { rowNumber, reason: 'totals' };
     if (mappedIndexes.every((index) => EMPTY_OR_RULE.test(String(cells[index] ?? ''))))
       return { rowNumber, reason: 'noData' };
     // An unquoted delimiter, as in 1,250, shifts every later cell into the wrong column.
@@ -57,12 +66,12 @@ export function createRowClassifier(
   };
 }
 
-/** Returns the distinct values in a field's columns. */
-export function collectFieldValues(rows: readonly TableRow[], layout: TableLayout, field: Field): Set<Cell> {
-  const values = new Set<Cell>();
-  for (const index of layout.mapping[field] ?? []) {
-    for (const { cells } of rows) values.add(cells[index] ?? '');
-  }
-  values.delete('');
-  return values;
+/** Current prices must not replace amounts whose header is not recognized. */
+export function hasUnmappedMoney(rows: readonly TableRow[], { mapping, headerKeys }: TableLayout): boolean {
+  const mappedIndexes = Object.values(mapping).flat();
+  const isUnmappedMoney = (cell: Cell, index: number) =>
+    isFilledCell(cell) &&
+    !mappedIndexes.includes(index) &&
+    (isMoneyCell(cell) || isMoneyHeader(headerKeys[index] ?? ''));
+  return rows.slice(0, HEADER_SEARCH_ROWS).some(({ cells }) => cells.some(isUnmappedMoney));
 }

@@ -37,6 +37,7 @@ export const FIELDS_BY_KIND = {
     'quantity',
     'unitPrice',
     'amount',
+    'discount',
     'unitCost',
     'commission',
     'note',
@@ -73,14 +74,18 @@ const REQUIRED_FIELDS: Record<ImportKind, readonly (readonly [Field, ...Field[]]
   sales: [['product', 'sku'], ['quantity']],
 };
 
-export const NUMBER_FIELDS: readonly Field[] = [
-  'commission',
-  'costPrice',
-  'sellPrice',
+export const QUANTITY_FIELDS: readonly Field[] = [
   'openingOnHand',
   'lowStockThreshold',
   'quantity',
   'refundedQuantity',
+];
+
+export const NUMBER_FIELDS: readonly Field[] = [
+  'commission',
+  'costPrice',
+  'sellPrice',
+  ...QUANTITY_FIELDS,
   'unitPrice',
   'unitCost',
   'amount',

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Translations, translations } from '@/locales';
 
-import type { AmountType, ImportKind } from '../answers';
+import type { ImportKind } from '../answers';
 import type { Cell } from '../files/sheet';
 import type { Field } from './fields';
 import { removeHeaderUnit, toHeaderKey, toHeaderKeys } from './header-key';
@@ -12,28 +12,32 @@ const SHOP =
 const PRODUCT =
   'product name|item name|product title|item|title|name|item description|description|' +
   'ชื่อสินค้า|รายการสินค้า|รายการ|ชื่อ|商品名称|产品名称|品名|产品|货品|名称';
-const UNIT_PRICE =
+export const UNIT_PRICE =
   'unit price|price each|price per unit|selling price|sale price|sell price|retail price|price|retail|each|rrp|' +
   'ราคาต่อหน่วย|ราคาต่อชิ้น|ราคา/หน่วย|ราคา/ชิ้น|ราคาขาย|ราคา|单价|售价|销售价|销售单价|零售价|价格';
 const UNIT_COST =
-  'cost price|unit cost|cost per item|cost per unit|cost|ราคาทุน|ต้นทุนต่อหน่วย|ต้นทุน|ทุน|成本价|单位成本|成本|进价';
+  'cost price|unit cost|cost per item|cost per unit|cost each|cost|purchase price|material cost|' +
+  'ราคาทุน|ต้นทุนต่อหน่วย|ต้นทุน|ทุน|成本价|单位成本|成本|进价|进货价';
 const NOTE = 'note|notes|comment|comments|remark|remarks|memo|หมายเหตุ|บันทึก|备注';
 const QUANTITY = 'quantity|qty|units|pcs|pieces|count|จำนวน|จำนวน (ชิ้น)|จำนวนชิ้น|数量|件数';
 const SOLD_QUANTITY =
   'net items sold|net quantity|quantity sold|qty sold|sold quantity|sold qty|items sold|units sold|number sold|sold|' +
   'sales (units)|sales (qty)|ยอดขาย (ชิ้น)|' +
   'จำนวนที่ขาย|จำนวนขาย|จำนวนที่ขายได้|ขายได้|销售数量|销量|售出数量|售出|已售';
-const STOCK = 'in stock|stock|on hand|inventory|สต็อก|สต๊อก|คงเหลือ|จำนวนคงเหลือ|库存|库存数量';
+const STOCK =
+  'in stock|stock|on hand|qty on hand|quantity on hand|stock on hand|stock qty|stock quantity|inventory|' +
+  'สต็อก|สต๊อก|คงเหลือ|จำนวนคงเหลือ|库存|库存数量';
 
-const NET_AMOUNT = 'net sales|net amount|ยอดขายสุทธิ|ยอดสุทธิ|净销售额|实收金额';
+export const NET_AMOUNT = 'net sales|net amount|net total|net revenue|ยอดขายสุทธิ|ยอดสุทธิ|净销售额|实收金额';
 const PLAIN_AMOUNT =
-  'line total|amount|total amount|sales amount|sale amount|total sales|total price|total|sales|revenue|subtotal|' +
+  'line total|amount|total amount|sales amount|sale amount|total sales|sales total|sale total|total price|' +
+  'total|sales|revenue|subtotal|sales value|sold ($)|ขายได้ (บาท)|' +
   'จำนวนเงิน|จำนวน (บาท)|ยอดขาย|ยอดเงิน|ยอดรวม|รวมเงิน|ราคารวม|เป็นเงิน|รวม|金额|销售额|销售金额|总金额|总价|合计|小计';
-const GROSS_AMOUNT = 'gross sales|gross amount|gross|ยอดขายรวม|销售总额';
-const PAYOUT =
+export const GROSS_AMOUNT = 'gross sales|gross amount|gross|ยอดขายรวม|销售总额';
+export const PAYOUT =
   'payout|net payout|payout amount|your share|consignor share|artist share|vendor share|amount due|amount owed|' +
   'after commission|earnings|ยอดโอน|ยอดจ่าย|ยอดหลังหักค่าฝากขาย|ยอดหลังหัก gp|结算金额|应付金额|应结金额';
-const LINE_TOTAL = `${NET_AMOUNT}|${PLAIN_AMOUNT}|${GROSS_AMOUNT}`;
+export const LINE_TOTAL = `${NET_AMOUNT}|${PLAIN_AMOUNT}|${GROSS_AMOUNT}`;
 
 const ALIASES: Record<Field, string> = {
   name: PRODUCT,
@@ -44,11 +48,12 @@ const ALIASES: Record<Field, string> = {
   address2: 'address line 2',
   city: 'town|จังหวัด',
   commission:
-    'commission rate|commission percent|commission|gp|ค่าฝากขาย|ค่าคอมมิชชั่น|抽成|抽成比例|佣金比例|佣金',
+    'commission rate|commission percent|commission|consignment rate|consignment fee|' +
+    'gp|ค่าฝากขาย|ค่าคอมมิชชั่น|ค่าคอม|抽成|抽成比例|佣金比例|佣金|扣点',
   notes: NOTE,
   archived: 'inactive',
   variant: 'variant|variation|variant name|variation name|ตัวเลือก|规格',
-  sku: 'product code|item code|code|item number|item no|item #|รหัส|商品编码|商品编号|编码',
+  sku: 'product code|item code|code|item number|item no|item #|รหัส|商品编码|商品编号|货号|编码',
   unit: 'uom|หน่วยนับ',
   costPrice: UNIT_COST,
   sellPrice: UNIT_PRICE,
@@ -59,11 +64,12 @@ const ALIASES: Record<Field, string> = {
   shop: SHOP,
   product: PRODUCT,
   quantity: QUANTITY,
-  refundedQuantity: 'items refunded|units refunded|quantity refunded|qty refunded|退货数量',
+  refundedQuantity:
+    'items refunded|units refunded|quantity refunded|qty refunded|refunded quantity|refunded qty|退货数量',
   unitPrice: UNIT_PRICE,
   unitCost: UNIT_COST,
   amount: LINE_TOTAL,
-  discount: 'discount|discounts|ส่วนลด|折扣金额|优惠金额',
+  discount: 'discount|discounts|discount amount|discount rate|ส่วนลด|折扣金额|优惠金额|优惠',
   status: 'status|สถานะ|状态',
   note: NOTE,
 };
@@ -105,28 +111,4 @@ export function toAliasKey(headerKey: string): string {
 /** Counts the cells that name any field of any kind of import. */
 export function countKnownHeaders(row: readonly Cell[]): number {
   return row.filter((cell) => KNOWN_HEADER_KEYS.has(toAliasKey(toHeaderKey(cell)))).length;
-}
-
-function isListedIn(spellings: string, headerKey: string): boolean {
-  return toHeaderKeys(spellings).includes(removeHeaderUnit(headerKey));
-}
-
-export function inferAmountType(headerKey: string): AmountType {
-  if (isListedIn(PAYOUT, headerKey)) return 'payout';
-  return isListedIn(UNIT_PRICE, headerKey) ? 'unit-price' : 'line-total';
-}
-
-/** Whether a discount column still has to be subtracted from the amounts under this header. */
-export function isBeforeDiscount(headerKey: string): boolean {
-  return isListedIn(`${GROSS_AMOUNT}|${UNIT_PRICE}`, headerKey);
-}
-
-/** Whether the quantities under this header already exclude refunded units. */
-export function isNetQuantity(headerKey: string): boolean {
-  return headerKey.startsWith('net');
-}
-
-/** Whether this commission header says that its column holds rates. A plain `Commission` may hold money. */
-export function isRateHeader(headerKey: string): boolean {
-  return /%|rate|percent|比例/.test(headerKey);
 }

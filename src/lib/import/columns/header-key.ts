@@ -14,6 +14,11 @@ export function removeHeaderUnit(headerKey: string): string {
   return headerKey.replace(TRAILING_UNIT, '');
 }
 
+/** Returns a header key's unit with its brackets, or an empty string. */
+export function getHeaderUnit(headerKey: string): string {
+  return TRAILING_UNIT.exec(headerKey)?.[0] ?? '';
+}
+
 /** Splits a `|`-separated list of spellings into header keys. */
 export function toHeaderKeys(spellings: string): string[] {
   return spellings.split('|').map(toHeaderKey);

@@ -2,13 +2,15 @@ import { colToLetter } from 'hucre/xlsx';
 
 import { findMaxBy } from '../../collections';
 import type { ImportAnswers, ImportKind, ImportProfile } from '../answers';
-import { parseMovementType } from '../cells/keywords';
-import { type Cell, type ImportFile, isFilledCell, type Sheet } from '../files/sheet';
+import type { ImportFile } from '../files/sheet';
 import { HEADER_SEARCH_ROWS } from '../limits';
-import type { ColumnMapping, Field } from './fields';
-import { isBeforeDiscount, isNetQuantity } from './header-aliases';
+import { chooseAmountColumn } from './amount-column';
+import type { Field } from './fields';
 import { toHeaderKey } from './header-key';
-import { getMappedHeaderKey, recognizeColumns, type RecognizedColumns } from './recognize-columns';
+import { findHeaderRow } from './header-row';
+import { hasMovementTypes, overrideMapping, unmapEmptyColumns } from './mapping-rules';
+import { resolveProfileColumns } from './profile-columns';
+import { recognizeColumns, type RecognizedColumns } from './recognize-columns';
 
 /** Where a file's table is, and what its columns mean. */
 export interface TableLayout extends RecognizedColumns {
@@ -20,53 +22,6 @@ export interface TableLayout extends RecognizedColumns {
   headerKeys: string[];
   /** The shop's profile, if this file has the columns that it names. */
   profile: ImportProfile | null;
-}
-
-function resolveProfileColumns(profile: ImportProfile | null, headerKeys: string[]): ColumnMapping | null {
-  if (!profile) return null;
-  const entries = Object.entries(profile.headerKeys).map(
-    ([field, keys]) => [field, keys.map((key) => headerKeys.indexOf(key))] as const,
-  );
-  const isResolved = entries.every(([, indexes]) => !indexes.includes(-1));
-  return isResolved && entries.length > 0 ? Object.fromEntries(entries) : null;
-}
-
-/** Recognized columns decide, and among rows that have none, the number of text cells. */
-function scoreHeaderRow(kind: ImportKind, row: readonly Cell[], profile: ImportProfile | null): number {
-  const headerKeys = row.map(toHeaderKey);
-  const { mapping, ambiguousFields } = recognizeColumns(kind, headerKeys);
-  const fieldCount =
-    Object.keys({ ...mapping, ...resolveProfileColumns(profile, headerKeys) }).length +
-    ambiguousFields.length;
-  if (fieldCount > 0) return fieldCount;
-  const textCellCount = row.filter((cell) => isFilledCell(cell) && !/\d/.test(String(cell))).length;
-  return row.some(isFilledCell) ? textCellCount / (textCellCount + 1) : -1;
-}
-
-function findHeaderRow(kind: ImportKind, { rows }: Sheet, profile: ImportProfile | null) {
-  const firstIndex = rows.findIndex((row) => row.some(isFilledCell));
-  const candidates = rows
-    .slice(firstIndex, firstIndex + HEADER_SEARCH_ROWS)
-    .map((row, offset) => ({ index: firstIndex + offset, score: scoreHeaderRow(kind, row, profile) }));
-  return findMaxBy(candidates, ({ score }) => score) ?? { index: 0, score: 0 };
-}
-
-/** In a shop's report, a column named Type may hold product categories instead. */
-function hasMovementTypes(rows: readonly Cell[][], mapping: ColumnMapping): boolean {
-  const values = new Set(rows.map((row) => row[mapping.type?.[0] ?? -1] ?? ''));
-  return [...values].some((value) => parseMovementType(value) !== null);
-}
-
-/** Applies `overrides`, without subtracting discounts or refunds from a figure that is net of them. */
-function overrideMapping(
-  mapping: ColumnMapping,
-  overrides: ColumnMapping,
-  headerKeys: string[],
-): ColumnMapping {
-  const merged = { ...mapping, ...overrides };
-  if (!isBeforeDiscount(getMappedHeaderKey(headerKeys, merged, 'amount'))) delete merged.discount;
-  if (isNetQuantity(getMappedHeaderKey(headerKeys, merged, 'quantity'))) delete merged.refundedQuantity;
-  return { ...merged, ...overrides };
 }
 
 /** The seller's answers take precedence over the shop's profile, and the profile over the headers. */
@@ -91,32 +46,24 @@ export function detectLayout(
   const headerKeys = headerRow.map(toHeaderKey);
   const { mapping, format, ambiguousFields } = recognizeColumns(kind, headerKeys);
   if (kind === 'sales' && !hasMovementTypes(sheet.rows, mapping)) delete mapping.type;
+  if (mapping.amount && !format)
+    mapping.amount = chooseAmountColumn(kind, headerKeys, mapping, answers.amountType);
 
   const profileColumns = resolveProfileColumns(shopProfile, headerKeys);
   // A remembered discount column belongs to the remembered amount column.
   if (answers.columns?.amount) delete profileColumns?.discount;
   const chosenColumns = { ...profileColumns, ...answers.columns };
+  const dataRows = sheet.rows.slice(headerRowIndex + 1);
   return {
     sheetIndex: sheet.index,
     headerRowIndex,
     headers: headerRow.map(String),
     headerKeys,
     format,
-    mapping: overrideMapping(mapping, chosenColumns, headerKeys),
+    mapping: unmapEmptyColumns(kind, dataRows, overrideMapping(mapping, chosenColumns, headerKeys)),
     ambiguousFields: ambiguousFields.filter((field) => !(field in chosenColumns)),
     profile: profileColumns ? shopProfile : null,
   };
-}
-
-/** Returns the mapping by header key, or an empty one if a mapped column has no header of its own. */
-export function toProfileHeaderKeys({ mapping, headerKeys }: TableLayout): ImportProfile['headerKeys'] {
-  const entries = Object.entries(mapping) as [Field, readonly number[]][];
-  const hasOwnHeader = (index: number) =>
-    headerKeys[index] !== '' && headerKeys.filter((key) => key === headerKeys[index]).length === 1;
-  if (!entries.every(([, indexes]) => indexes.every(hasOwnHeader))) return {};
-  return Object.fromEntries(
-    entries.map(([field, indexes]) => [field, indexes.map((index) => headerKeys[index] ?? '')]),
-  );
 }
 
 /** Returns a column's header or, if it has none, its spreadsheet letters. */

@@ -2,6 +2,7 @@ import type { ImportKind } from '../answers';
 import { type ColumnMapping, type Field, FIELDS_BY_KIND } from './fields';
 import { listHeaderAliases, toAliasKey } from './header-aliases';
 import { toHeaderKey } from './header-key';
+import { hasConflictingUnit } from './header-meanings';
 import { VENDOR_FORMATS, type VendorFormat } from './vendor-formats';
 
 export interface RecognizedColumns {
@@ -24,10 +25,10 @@ function findVendorColumns(headerKeys: readonly string[], patterns: readonly str
   return [...new Set(indexes)];
 }
 
-/** Returns the columns under the best alias that the file has. */
-function findAliasedColumns(headerKeys: readonly string[], aliases: readonly string[]): number[] {
-  const unitlessKeys = headerKeys.map(toAliasKey);
-  for (const alias of aliases) {
+/** Returns the columns under the best alias of `field` that the file has. */
+export function findAliasedColumns(kind: ImportKind, field: Field, headerKeys: readonly string[]): number[] {
+  const unitlessKeys = headerKeys.map((key) => (hasConflictingUnit(field, key) ? '' : toAliasKey(key)));
+  for (const alias of listHeaderAliases(kind, field)) {
     const keys = headerKeys.includes(alias) ? headerKeys : unitlessKeys;
     if (keys.includes(alias)) return findIndexes(keys, (key) => key === alias);
   }
@@ -57,7 +58,7 @@ export function recognizeColumns(kind: ImportKind, headerKeys: readonly string[]
     const patterns = format?.columns[field];
     const indexes = patterns
       ? findVendorColumns(headerKeys, patterns)
-      : findAliasedColumns(unmappedKeys, listHeaderAliases(kind, field));
+      : findAliasedColumns(kind, field, unmappedKeys);
     for (const index of indexes) unmappedKeys[index] = '';
     if (!patterns && indexes.length > 1) ambiguousFields.push(field);
     else if (indexes.length > 0) mapping[field] = indexes;

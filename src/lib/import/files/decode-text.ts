@@ -35,7 +35,7 @@ export function listEncodingChoices(bytes: Uint8Array): EncodingChoice[] {
   const start = firstIndex < 0 ? 0 : bytes.lastIndexOf(LINE_FEED, firstIndex) + 1;
 
   return ENCODINGS.filter((encoding) => hasNul === (encoding === 'utf-16le')).flatMap((encoding) => {
-    // Streaming holds back a character that the end of the sample cuts in half.
+    // Streaming omits a multi-byte character that the end of the sample truncates.
     const text = new TextDecoder(encoding).decode(bytes.subarray(start, start + SAMPLE_BYTES), {
       stream: true,
     });

@@ -9,6 +9,7 @@ import { HEADER_SEARCH_ROWS, MAX_CSV_ROWS } from '../limits';
 import { isFilledCell } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const PADDED_QUOTED_CELL = /^ +"((?:[^"]|"")*)"\s*$/;
 const PREVIEW_CHARACTERS = 64 * 1024;
 const CHUNK_CHARACTERS = 256 * 1024;
 /** Bounds the memory of a file that is mostly line ends. */
@@ -50,13 +51,19 @@ interface ParsedRow {
   endOffset: number;
 }
 
+/** Papa Parse keeps the quotes of a cell that has a space between the delimiter and its opening quote. */
+function trimCell(cell: string): string {
+  const quotedText = cell.startsWith(' ') ? PADDED_QUOTED_CELL.exec(cell)?.[1] : undefined;
+  return (quotedText?.replaceAll('""', '"') ?? cell).trim();
+}
+
 function parseChunk(chunk: string, dialect: Dialect): ParsedRow[] {
   const rows: ParsedRow[] = [];
   Papa.parse<string[]>(chunk, {
     ...dialect,
     step({ data, errors, meta }) {
       rows.push({
-        cells: data.map((cell) => cell.trim()),
+        cells: data.map(trimCell),
         hasQuoteError: errors.length > 0,
         endOffset: meta.cursor,
       });
@@ -74,7 +81,7 @@ export async function readCsvRows(text: string, onProgress?: ProgressCallback): 
   while (offset < text.length) {
     const isLastChunk = offset + CHUNK_CHARACTERS >= text.length;
     const parsedRows = parseChunk(text.slice(offset, offset + CHUNK_CHARACTERS), dialect);
-    // A chunk cuts its last row off, so the next chunk starts with that row.
+    // A chunk's last row may be truncated, so the next chunk starts with that row.
     const wholeRows = isLastChunk ? parsedRows : parsedRows.slice(0, -1);
     for (const { cells, hasQuoteError } of wholeRows) {
       rows.push(cells);

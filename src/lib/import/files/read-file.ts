@@ -1,14 +1,14 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 
+import { BYTES_PER_MEGABYTE, hasSignature, ZIP_SIGNATURE } from '../../bytes';
 import { ImportError } from '../../errors';
 import type { ProgressCallback } from '../../progress';
-import { BYTES_PER_MEGABYTE, MAX_IMPORT_FILE_MEGABYTES } from '../limits';
+import { MAX_IMPORT_FILE_MEGABYTES } from '../limits';
 import { decodeText, type EncodingChoice, listEncodingChoices } from './decode-text';
 import { readCsvRows } from './read-csv';
 import { readXlsxSheets } from './read-xlsx';
 import { type ImportFile, isFilledCell, type Sheet } from './sheet';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files and of password-protected workbooks. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const PDF_SIGNATURE = [0x25, 0x50, 0x44, 0x46];
@@ -20,10 +20,6 @@ interface ReadFileOptions {
   /** The default is UTF-8. */
   encoding?: string;
   onProgress?: ProgressCallback;
-}
-
-function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte);
 }
 
 function toResult(allSheets: Sheet[], encoding: string | null): ReadFileResult {

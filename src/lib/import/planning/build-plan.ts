@@ -1,21 +1,24 @@
 import type { ProgressCallback } from '../../progress';
-import type { ImportKind } from '../answers';
+import type { ImportKind, ImportProfile } from '../answers';
 import { resolveCellFormat } from '../cells/cell-format';
+import { collectFieldValues } from '../cells/field-values';
 import { createRowReader } from '../cells/row-reader';
 import { createRowClassifier, type TableRow } from '../cells/table-rows';
+import { forEachInChunks } from '../chunks';
 import { type Field, isMapped, listMissingFields } from '../columns/fields';
-import { detectLayout, type TableLayout, toProfileHeaderKeys } from '../columns/layout';
+import { detectLayout, type TableLayout } from '../columns/layout';
+import { toProfileHeaderKeys } from '../columns/profile-columns';
 import { type Cell, isFilledCell } from '../files/sheet';
 import type { ImportPlan, ImportQuestion, ImportRequest, PlannedChanges, SkippedRow } from '../plan';
-import { calculatePlanTotals } from '../plan-summary';
 import type { StoredRecords } from '../stored-records';
 import { planMovements } from './plan-movements';
 import { planOpeningStock } from './plan-opening-stock';
 import { planProducts } from './plan-products';
 import { planSales } from './plan-sales';
 import { planShops } from './plan-shops';
+import { calculatePlanTotals } from './plan-totals';
 import type { PlanningContext } from './planning-context';
-import { forEachInChunks, splitPlanningProgress } from './planning-progress';
+import { splitPlanningProgress } from './planning-progress';
 
 const PLANNERS: Record<ImportKind, (context: PlanningContext) => Promise<Partial<PlannedChanges>>> = {
   shops: planShops,
@@ -36,7 +39,7 @@ const NO_CHANGES: PlannedChanges = {
   missingStock: [],
 };
 
-/** Until these are answered, a row may only seem invalid and a stock may only seem short. */
+/** Until these are answered, invalid rows and missing stock may be the result of a wrong cell format. */
 const FORMAT_QUESTIONS: readonly ImportQuestion['type'][] = [
   'column',
   'dateOrder',
@@ -93,7 +96,16 @@ function listQuestions(context: PlanningContext, isProvisional: boolean): Import
   ];
 }
 
-/** Works out everything that importing the file would write, skip or ask. It writes nothing. */
+function buildProfile({ cellFormat, layout, file }: PlanningContext): ImportProfile {
+  return {
+    ...cellFormat,
+    dateOrder: cellFormat.dateOrder ?? layout.profile?.dateOrder ?? null,
+    headerKeys: toProfileHeaderKeys(layout.mapping, layout.headerKeys),
+    encoding: file.encoding,
+  };
+}
+
+/** Calculates everything that importing the file would write, skip or ask. It writes nothing. */
 export async function buildImportPlan(
   request: ImportRequest,
   records: StoredRecords,
@@ -107,7 +119,8 @@ export async function buildImportPlan(
   const sheetRows = unresolvedFields.length > 0 ? [] : (file.sheets[layout.sheetIndex]?.rows ?? []);
   const { rows, skippedRows } = await separateDataRows(sheetRows, layout, records, progress.classifyRows);
 
-  const format = resolveCellFormat({ rows, layout, answers, currencyDecimals });
+  const fieldValues = await collectFieldValues(rows, layout.mapping, progress.collectValues);
+  const format = resolveCellFormat({ fieldValues, layout, answers, currencyDecimals });
   const { cellFormat } = format;
   const context: PlanningContext = {
     ...request,
@@ -115,6 +128,7 @@ export async function buildImportPlan(
     layout,
     cellFormat,
     rows,
+    fieldValues,
     reader: createRowReader({ ...format, layout, currencyDecimals, today }),
     progress,
     questions: [
@@ -125,7 +139,8 @@ export async function buildImportPlan(
     unmatchedItems: [],
     notices: new Map(),
   };
-  const changes = { ...NO_CHANGES, ...(unresolvedFields.length === 0 && (await PLANNERS[kind](context))) };
+  const changes =
+    unresolvedFields.length > 0 ? NO_CHANGES : { ...NO_CHANGES, ...(await PLANNERS[kind](context)) };
 
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   const isProvisional = context.questions.some((question) => FORMAT_QUESTIONS.includes(question.type));
@@ -135,21 +150,13 @@ export async function buildImportPlan(
     shopId: request.shopId ?? null,
     layout,
     cellFormat,
-    totals: calculatePlanTotals(changes.movements),
+    totals: await calculatePlanTotals(changes.movements, progress.calculateTotals),
     questions: listQuestions(context, isProvisional),
     isProvisional,
     skippedRows,
     unmatchedItems: context.unmatchedItems,
     notices: context.notices,
-    profile:
-      kind === 'sales'
-        ? {
-            ...cellFormat,
-            dateOrder: cellFormat.dateOrder ?? layout.profile?.dateOrder ?? null,
-            headerKeys: toProfileHeaderKeys(layout),
-            encoding: file.encoding,
-          }
-        : null,
+    profile: kind === 'sales' ? buildProfile(context) : null,
     revision: records.revision,
   };
 }

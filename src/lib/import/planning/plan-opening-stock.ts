@@ -24,11 +24,11 @@ export async function planOpeningStock(context: PlanningContext): Promise<Partia
     };
   });
 
-  // A shelf that has movements is already counted, whatever its stock is now.
+  // A product that has a movement at the shop is already recorded, whatever its current stock.
   const storedLevels = await records.listStockLevels(entries.map((entry) => entry.delivery));
-  const recordedShelves = new Set(storedLevels.map(serializeStockKey));
+  const recordedStockKeys = new Set(storedLevels.map(serializeStockKey));
   const deliveries = entries.flatMap(({ row, delivery }) => {
-    if (!recordedShelves.has(serializeStockKey(delivery))) return [delivery];
+    if (!recordedStockKeys.has(serializeStockKey(delivery))) return [delivery];
     skipRow(context, row, 'alreadyStocked');
     return [];
   });

@@ -11,7 +11,7 @@ import { createProductIndex } from './catalog-index';
 import { fitProductName, joinProductName, toNameKey } from './names';
 import { addNotice, type PlanningContext, readRows } from './planning-context';
 
-/** Square's and Loyverse's price of an item that is priced at the till. */
+/** Square's and Loyverse's price of an item whose price is entered at each sale. */
 const VARIABLE_PRICE = 'variable';
 
 /** Returns a reader of a row's title. Some vendors give it on only one of a product's variant rows. */

@@ -4,17 +4,17 @@ import { groupBy, sumBy } from '../../collections';
 import { ImportError, RecordNotFoundError } from '../../errors';
 import type { DateRange, MovementInput, Shop } from '../../model';
 import { getRememberedAmountType } from '../cells/cell-format';
-import { isMoneyCell } from '../cells/numbers';
+import { hasUnmappedMoney } from '../cells/table-rows';
+import { forEachInChunks, mapInChunks } from '../chunks';
 import { isMapped } from '../columns/fields';
-import { HEADER_SEARCH_ROWS } from '../limits';
 import type { PlannedChanges, ReportedSale, SalesComparison } from '../plan';
 import { createPayoutConverter, prorateLineTotal, splitLineTotal } from './amounts';
 import { addNotice, type PlanningContext, skipRow } from './planning-context';
-import { forEachInChunks, mapInChunks } from './planning-progress';
-import { compareByDate, fillPriceSnapshots } from './price-snapshots';
+import { fillPriceSnapshots } from './price-snapshots';
 import { createLink, createReconciler, type Reconciliation } from './reconcile-sales';
 import { resolveReportPeriod } from './report-period';
 import { readReportRows, type ReportRow } from './report-rows';
+import { sortByDate } from './sort-by-date';
 import { projectStock, type RowUnits, UNIT_EFFECTS } from './stock-projection';
 
 /** Its `quantity` is the row's new units. */
@@ -25,7 +25,6 @@ interface SalesEntry extends RowUnits, Omit<Reconciliation, 'newUnits'> {
 /** The order does not depend on the file's, so neither does the choice of rows that count as recorded. */
 function compareReportRows(first: ReportRow, second: ReportRow): number {
   return (
-    compareByDate(first, second) ||
     Number(first.productId) - Number(second.productId) ||
     first.quantity - second.quantity ||
     (first.amount ?? -1) - (second.amount ?? -1)
@@ -33,9 +32,7 @@ function compareReportRows(first: ReportRow, second: ReportRow): number {
 }
 
 function askAboutAmounts({ layout, rows, answers, questions }: PlanningContext): void {
-  // List prices must not stand in for amounts whose header was merely not recognized.
-  const hasMoneyCells = rows.slice(0, HEADER_SEARCH_ROWS).some((row) => row.cells.some(isMoneyCell));
-  if (layout.mapping.amount === undefined && hasMoneyCells)
+  if (layout.mapping.amount === undefined && hasUnmappedMoney(rows, layout))
     questions.push({ type: 'column', field: 'amount' });
   else if (!answers.amountType && !getRememberedAmountType(layout)) questions.push({ type: 'amountType' });
 }
@@ -98,14 +95,19 @@ export async function planSales(context: PlanningContext): Promise<Partial<Plann
   askAboutAmounts(context);
   const period = resolveReportPeriod(context);
 
-  const reportRows = (await readReportRows(context, shop)).sort(compareReportRows);
-  const recordedSales = await records.getRecordedSales(shop.id, period);
+  const reportRows = await sortByDate(
+    await readReportRows(context, shop),
+    context.progress.sortRows,
+    compareReportRows,
+  );
+  const recordedSales = await records.getRecordedSales(shop.id, period, context.progress.indexStoredRows);
   const isPeriodOpen = context.questions.some((question) => question.type === 'period');
-  const reconcileRow = createReconciler(
+  const reconcileRow = await createReconciler(
     reportRows,
     recordedSales,
     period,
     answers.ignoreRecordedSales === true || isPeriodOpen,
+    context.progress.indexStoredRows,
   );
   const entries = await mapInChunks(reportRows, context.progress.findDuplicates, (reportRow): SalesEntry => {
     const { row, type, productId } = reportRow;

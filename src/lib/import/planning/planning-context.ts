@@ -1,6 +1,8 @@
 import { ValidationError } from '../../errors';
+import type { FieldValues } from '../cells/field-values';
 import { InvalidRowError, type RowReader } from '../cells/row-reader';
 import type { TableRow } from '../cells/table-rows';
+import { forEachInChunks } from '../chunks';
 import { type Field, FIELDS_BY_KIND } from '../columns/fields';
 import type { TableLayout } from '../columns/layout';
 import type {
@@ -13,7 +15,7 @@ import type {
   UnmatchedItem,
 } from '../plan';
 import type { StoredRecords } from '../stored-records';
-import { forEachInChunks, type PlanningProgress } from './planning-progress';
+import type { PlanningProgress } from './planning-progress';
 
 /** The input of every kind's planner, and the lists to which it appends. */
 export interface PlanningContext extends ImportRequest {
@@ -21,6 +23,7 @@ export interface PlanningContext extends ImportRequest {
   layout: TableLayout;
   cellFormat: CellFormat;
   rows: readonly TableRow[];
+  fieldValues: FieldValues;
   reader: RowReader;
   progress: PlanningProgress;
   questions: ImportQuestion[];

@@ -1,49 +1,40 @@
-import { indexBy, uniqueBy } from '../../collections';
-import {
-  hasUnitPrice,
-  type IsoDate,
-  type MovementInput,
-  type MovementType,
-  type PriceSnapshot,
-  serializeStockKey,
-} from '../../model';
+import { indexBy } from '../../collections';
+import { hasUnitPrice, type MovementInput, type PriceSnapshot, serializeStockKey } from '../../model';
+import { mapInChunks, uniqueByInChunks } from '../chunks';
 import type { PlannedMovement } from '../plan';
 import type { PriceKey } from '../stored-records';
 import type { PlanningContext } from './planning-context';
-import { mapInChunks } from './planning-progress';
 
 function serializePriceKey(key: PriceKey): string {
   return `${key.type}:${serializeStockKey(key)}`;
 }
 
-/** Orders by date, with a day's refunds after its sales. */
-export function compareByDate(
-  first: { type: MovementType; date: IsoDate | null },
-  second: typeof first,
-): number {
-  if (first.date !== second.date) return (first.date ?? '') < (second.date ?? '') ? -1 : 1;
-  return Number(first.type === 'refund') - Number(second.type === 'refund');
+function hasOmittedValue({ type, unitPrice, unitCost, commissionBasisPoints }: MovementInput): boolean {
+  const values = hasUnitPrice(type) ? [unitPrice, unitCost, commissionBasisPoints] : [unitCost];
+  return values.some((value) => value === null || value === undefined);
 }
 
 /**
  * Fills each omitted price, cost and commission, so that the preview shows what is written. A refund
- * takes them from the file's latest sale of the product. `movements` must be sorted with `compareByDate`.
+ * takes them from the file's latest sale of the product. `movements` must be sorted with `sortByDate`.
  */
 export async function fillPriceSnapshots(
   { records, progress }: PlanningContext,
   movements: readonly MovementInput[],
 ): Promise<PlannedMovement[]> {
-  const keys = uniqueBy(movements, serializePriceKey).map(({ type, shopId, productId }) => ({
-    type,
-    shopId,
-    productId,
-  }));
+  const uniqueMovements = await uniqueByInChunks(
+    movements.filter(hasOmittedValue),
+    progress.listPriceKeys,
+    serializePriceKey,
+  );
+  const keys = uniqueMovements.map(({ type, shopId, productId }) => ({ type, shopId, productId }));
   const storedDefaults = indexBy(await records.listDefaultPrices(keys), serializePriceKey);
   const latestSales = new Map<string, PriceSnapshot>();
 
   return mapInChunks(movements, progress.fillPrices, (movement) => {
     const { type, shopId, productId, quantity, date, note } = movement;
     const latestSale = type === 'refund' ? latestSales.get(serializeStockKey(movement)) : undefined;
+    // A movement that has no defaults has no omitted value either.
     const defaults = latestSale ?? (storedDefaults.get(serializePriceKey(movement)) as PriceSnapshot);
     const isPriced = hasUnitPrice(type);
     const plannedMovement = {

@@ -1,7 +1,9 @@
 import { groupBy, sumBy } from '../../collections';
 import type { DateRange, Id, MinorUnits } from '../../model';
+import type { ProgressCallback } from '../../progress';
+import { forEachInChunks } from '../chunks';
 import type { ReportedSale } from '../plan';
-import type { RecordedSales, RecordedUnits, ReportedUnits } from '../stored-records';
+import type { RecordedSales, ReportedUnits, UnreportedUnits } from '../stored-records';
 import type { ReportRow } from './report-rows';
 
 /** A row's units that are neither recorded nor new are duplicates. */
@@ -12,7 +14,7 @@ export interface Reconciliation {
   links: ReportedSale[];
 }
 
-type Candidate = RecordedUnits | ReportedUnits;
+type Candidate = UnreportedUnits | ReportedUnits;
 
 function isReported(candidate: Candidate): candidate is ReportedUnits {
   return 'id' in candidate;
@@ -20,6 +22,12 @@ function isReported(candidate: Candidate): candidate is ReportedUnits {
 
 function containsRange(outer: DateRange, inner: DateRange): boolean {
   return outer.from <= inner.from && inner.to <= outer.to;
+}
+
+function canHaveSoldIn(candidate: Candidate, { from, to }: DateRange): boolean {
+  return isReported(candidate)
+    ? from <= candidate.to && candidate.from <= to
+    : from <= candidate.latestSaleDate;
 }
 
 function serializeProductKey({ type, productId }: { type: string; productId: Id }): string {
@@ -55,12 +63,12 @@ export function createLink(
 }
 
 /** Returns a function that claims, and counts, a dated row's units that were imported with an equal row. */
-function createDuplicateCounter(reported: readonly ReportedUnits[]) {
+async function createDuplicateCounter(reported: readonly ReportedUnits[], onProgress: ProgressCallback) {
   const unitsByRowKey = new Map<string, number>();
-  for (const units of reported) {
+  await forEachInChunks(reported, onProgress, (units) => {
     const key = serializeRowKey(units, units.from, units.rowQuantity, units.rowAmount);
     unitsByRowKey.set(key, (unitsByRowKey.get(key) ?? 0) + units.unitCount);
-  }
+  });
   return (row: ReportRow): number => {
     const key = serializeRowKey(row, row.date, row.quantity, row.amount);
     const importedUnits = unitsByRowKey.get(key) ?? 0;
@@ -94,7 +102,7 @@ function claimUnits(row: ReportRow, maxUnits: number, candidates: readonly Candi
     if (recordedUnits === maxUnits) break;
     const parent = isReported(candidate) ? candidate : null;
     const unitCount = Math.min(candidate.availableUnits, maxUnits - recordedUnits);
-    if (unitCount <= 0 || (parent && (parent.to < from || to < parent.from))) continue;
+    if (unitCount <= 0 || !canHaveSoldIn(candidate, { from, to })) continue;
     candidate.availableUnits -= unitCount;
     recordedUnits += unitCount;
 
@@ -126,18 +134,19 @@ function cancelRefundedUnits(
 }
 
 /**
- * Returns a function that finds the units of each of `rows`, in order, that are not in the books yet. A
+ * Returns a function that finds the units of each of `rows`, in order, that are not recorded yet. A
  * dated row that equals an imported one is a duplicate. The other rows are compared, in units per
  * product, with the recorded sales, unless `ignoreRecordedSales` is set.
  */
-export function createReconciler(
+export async function createReconciler(
   rows: readonly ReportRow[],
   recordedSales: RecordedSales,
   period: DateRange,
   ignoreRecordedSales: boolean,
-): (row: ReportRow) => Reconciliation {
+  onProgress: ProgressCallback,
+): Promise<(row: ReportRow) => Reconciliation> {
   const isDated = rows.some((row) => row.date !== null);
-  const countDuplicateUnits = createDuplicateCounter(isDated ? recordedSales.reported : []);
+  const countDuplicateUnits = await createDuplicateCounter(isDated ? recordedSales.reported : [], onProgress);
   const candidatesByKey = groupCandidates(
     ignoreRecordedSales ? { reported: [], unreported: [] } : recordedSales,
     period,

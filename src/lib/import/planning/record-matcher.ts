@@ -8,6 +8,7 @@ import { createNameIndex, createProductIndex } from './catalog-index';
 import { joinProductName, toNameKey } from './names';
 import { addNotice, type PlanningContext, skipRow } from './planning-context';
 
+type CellText = string | null;
 type ItemIdentity = Pick<UnmatchedItem, 'recordType' | 'key' | 'label'>;
 
 /** Text that a seller types in a cell that does not apply. */
@@ -44,12 +45,7 @@ export function createRecordMatcher(context: PlanningContext) {
     return item;
   }
 
-  const resolveProduct = memoize((serializedCells: string) => {
-    const [sku, title, variant] = JSON.parse(serializedCells) as [
-      string | null,
-      string | null,
-      string | null,
-    ];
+  function resolveProduct(sku: CellText, title: CellText, variant: CellText) {
     const name = title === null ? null : joinProductName(title, variant);
     const key = `product:${toSearchKey(sku ?? '')}:${toNameKey(name ?? '')}`;
     const label = [name, sku].filter((part) => part !== null).join(' · ');
@@ -60,7 +56,11 @@ export function createRecordMatcher(context: PlanningContext) {
       match,
       hasOtherName: title !== null && match === skuMatch?.id && !nameMatches.includes(skuMatch),
     };
-  });
+  }
+
+  const getProductMatch = memoize((sku: CellText) =>
+    memoize((title: CellText) => memoize((variant: CellText) => resolveProduct(sku, title, variant))),
+  );
 
   const resolveShop = memoize((name: string) =>
     resolveItem({ recordType: 'shop', key: `shop:${toNameKey(name)}`, label: name }, findShops(name)),
@@ -84,7 +84,7 @@ export function createRecordMatcher(context: PlanningContext) {
       const sku = reader.readText(row, 'sku');
       const title = reader.readText(row, 'product');
       reader.requireValue(row, isMapped(layout.mapping, 'product') ? 'product' : 'sku', title ?? sku);
-      const { match, hasOtherName } = resolveProduct(JSON.stringify([sku, title, reader.readVariant(row)]));
+      const { match, hasOtherName } = getProductMatch(sku)(title)(reader.readVariant(row));
       // Another seller's item in a shop's report can happen to have the same SKU.
       if (hasOtherName) addNotice(context, 'matchedBySkuOnly', row.rowNumber);
       return applyMatch(row, match);

@@ -1,7 +1,6 @@
 import { getPeriodRange, isValidDate } from '../../dates';
 import { ImportError } from '../../errors';
 import type { DateRange } from '../../model';
-import { collectFieldValues } from '../cells/table-rows';
 import { isMapped } from '../columns/fields';
 import type { PlanningContext } from './planning-context';
 
@@ -21,7 +20,7 @@ export function resolveReportPeriod(context: PlanningContext): DateRange {
     return getPeriodRange('lastMonth', today);
   }
 
-  const rowDates = Array.from(collectFieldValues(context.rows, layout, 'date'), reader.parseDate);
+  const rowDates = Array.from(context.fieldValues.get('date') ?? [], reader.parseDate);
   const periodDates = period ? [period.from, period.to < today ? period.to : today] : [];
   const dates = [...rowDates, ...periodDates].filter((date) => date !== null && date <= today).sort();
   return { from: dates[0] ?? today, to: dates.at(-1) ?? today };

@@ -1,10 +1,15 @@
 import { MAX_PRICE, MAX_QUANTITY } from '@/constants/limits';
 
 import { hasUnitPrice, type Id, type IsoDate, type MinorUnits, type Shop } from '../../model';
-import { isCancelledStatus, parseMovementType } from '../cells/keywords';
+import { isCancelledStatus, isRefundedStatus } from '../cells/keywords';
+import type { RowReader } from '../cells/row-reader';
 import type { TableRow } from '../cells/table-rows';
 import { isMapped } from '../columns/fields';
-import { calculateRevenueFromPayout } from './amounts';
+import { isBeforeDiscount, isUnitPriceHeader } from '../columns/header-meanings';
+import { getMappedHeaderKey } from '../columns/recognize-columns';
+import { isFilledCell } from '../files/sheet';
+import { calculateRevenueFromPayout, prorateLineTotal } from './amounts';
+import { subtractDiscount } from './discounts';
 import { type PlanningContext, readRows, skipRow } from './planning-context';
 import { createRecordMatcher } from './record-matcher';
 
@@ -34,7 +39,7 @@ function isUnsoldProduct(context: PlanningContext, row: TableRow): boolean {
 }
 
 /** Returns the signed quantity, net of a summary's refunded units. */
-function readQuantity({ reader }: PlanningContext, row: TableRow): number {
+function readQuantity(reader: RowReader, row: TableRow): number {
   const soldQuantity = reader.requireValue(row, 'quantity', reader.readNumber(row, 'quantity'));
   return soldQuantity - Math.abs(reader.readNumber(row, 'refundedQuantity') ?? 0);
 }
@@ -50,11 +55,24 @@ function readType(context: PlanningContext, row: TableRow, quantity: number, amo
   const isNetRow = layout.format?.hasNetRows === true || isMapped(layout.mapping, 'refundedQuantity');
   if (isNetRow && quantity * (amount ?? 0) < 0) throw reader.createError(row, 'amount', 'oppositeSigns');
   if (writtenType !== 'sale' || isNegative) return 'refund';
-  // Such a row is either a sale that came to nothing, or the refund itself.
+  // A positive row with this status is ambiguous: it is either the refunded sale or the refund.
   const status = reader.readText(row, 'status');
-  if (status !== null && parseMovementType(status) === 'refund')
-    throw reader.createError(row, 'status', 'refundedSale');
+  if (status !== null && isRefundedStatus(status)) throw reader.createError(row, 'status', 'refundedSale');
   return 'sale';
+}
+
+/** `quantity` is net of refunded units, so gross sales lose those units' share too. */
+function calculateLineTotal(
+  { reader, layout, cellFormat }: PlanningContext,
+  row: TableRow,
+  cellAmount: MinorUnits,
+  quantity: number,
+): MinorUnits {
+  if (cellFormat.amountType === 'unit-price') return cellAmount * quantity;
+  const refundedQuantity = Math.abs(reader.readNumber(row, 'refundedQuantity') ?? 0);
+  const includesRefunds =
+    refundedQuantity > 0 && isBeforeDiscount(getMappedHeaderKey(layout.headerKeys, layout.mapping, 'amount'));
+  return includesRefunds ? prorateLineTotal(cellAmount, quantity, quantity + refundedQuantity) : cellAmount;
 }
 
 function readLineAmount(
@@ -65,15 +83,14 @@ function readLineAmount(
   quantity: number,
 ) {
   const { reader, cellFormat } = context;
-  const amountBeforeDiscount = Math.abs(cellAmount) * (cellFormat.amountType === 'unit-price' ? quantity : 1);
-  const amount = amountBeforeDiscount - Math.abs(reader.readNumber(row, 'discount') ?? 0);
+  const amountBeforeDiscount = calculateLineTotal(context, row, Math.abs(cellAmount), quantity);
+  const amount = subtractDiscount(reader, row, amountBeforeDiscount);
   // The running total's rounding may add one minor unit to a payout's revenue.
   const maxRevenue =
     cellFormat.amountType === 'payout'
       ? calculateRevenueFromPayout(amount, shop.commissionBasisPoints) + 1
       : amount;
-  if (amount < 0 || maxRevenue > MAX_PRICE * quantity)
-    throw reader.createError(row, 'amount', 'priceOutOfRange');
+  if (maxRevenue > MAX_PRICE * quantity) throw reader.createError(row, 'amount', 'priceOutOfRange');
   return amount;
 }
 
@@ -81,6 +98,7 @@ export function readReportRows(context: PlanningContext, shop: Shop): Promise<Re
   const { reader, layout } = context;
   const matcher = createRecordMatcher(context);
   const isDated = isMapped(layout.mapping, 'date');
+  const priceIndex = isMapped(layout.mapping, 'amount') ? layout.headerKeys.findIndex(isUnitPriceHeader) : -1;
 
   return readRows(context, (row): ReportRow | null => {
     const status = reader.readText(row, 'status');
@@ -90,12 +108,15 @@ export function readReportRows(context: PlanningContext, shop: Shop): Promise<Re
     const productId = matcher.matchProduct(row);
     if (productId === null) return null;
 
-    const signedQuantity = readQuantity(context, row);
+    const signedQuantity = readQuantity(reader, row);
     if (signedQuantity === 0 && hasNoRevenue(context, row)) return skipRow(context, row, 'noUnits');
     const quantity = Math.abs(signedQuantity);
     if (quantity === 0) throw reader.createError(row, 'amount', 'amountWithoutUnits');
     if (quantity > MAX_QUANTITY) throw reader.createError(row, 'quantity', 'quantityOutOfRange');
     const cellAmount = reader.readNumber(row, 'amount');
+    // The shop's current price must not replace a price that the row states.
+    if (cellAmount === null && isFilledCell(row.cells[priceIndex]))
+      throw reader.createError(row, 'amount', 'emptyCell');
     return {
       row,
       type: readType(context, row, signedQuantity, cellAmount),

@@ -9,10 +9,10 @@ import {
   type StockKey,
 } from '../../model';
 import type { TableRow } from '../cells/table-rows';
+import { forEachInChunks, uniqueByInChunks } from '../chunks';
 import type { MissingStock } from '../plan';
 import type { StoredStockLevel } from '../stored-records';
 import { type PlanningContext, rejectRow } from './planning-context';
-import { forEachInChunks } from './planning-progress';
 
 /**
  * The `movement_effects` view for one unit, which a preview needs for rows that are not stored yet. A test
@@ -36,6 +36,8 @@ interface ProjectedLevel extends StoredStockLevel {
   /** The date of the file's first row that affects this stock. */
   firstDate: IsoDate;
 }
+
+type Projection = ReturnType<typeof createProjection>;
 
 function createProjection(storedLevels: readonly StoredStockLevel[]) {
   const storedByKey = indexBy(storedLevels, serializeStockKey);
@@ -62,7 +64,9 @@ function createProjection(storedLevels: readonly StoredStockLevel[]) {
   return {
     getLevel,
     addUnits,
-    listNegativeLevels: () => [...levels.values()].filter((level) => level.quantity < 0),
+    /** Returns copies, which later calls of `addUnits` do not change. */
+    listNegativeLevels: () =>
+      [...levels.values()].filter((level) => level.quantity < 0).map((level) => ({ ...level })),
   };
 }
 
@@ -82,6 +86,50 @@ function createCoveringMovements({
   }));
 }
 
+/** Rejects the latest refunds until no shop has refunded more of a product than it sold. */
+function rejectExcessRefunds<Entry extends RowUnits>(
+  context: PlanningContext,
+  { getLevel, addUnits }: Projection,
+  entries: readonly Entry[],
+): Set<Entry> {
+  const rejectedEntries = new Set<Entry>();
+  const refunds = entries.filter((entry) => entry.type === 'refund' && entry.quantity > 0);
+  for (const refund of refunds.toReversed()) {
+    if (getLevel(refund, refund.date).unitsSold >= 0) continue;
+    addUnits({ ...refund, quantity: -refund.quantity });
+    rejectedEntries.add(refund);
+    rejectRow(context, refund.row, context.reader.createError(refund.row, 'product', 'refundWithoutSale'));
+  }
+  return rejectedEntries;
+}
+
+/** Missing deliveries reduce on-hand stock, so they are applied before it is checked. */
+function coverNegativeLevels({ addUnits, listNegativeLevels }: Projection) {
+  const shopLevels = listNegativeLevels().filter((level) => level.shopId !== null);
+  const deliveries = shopLevels.flatMap(createCoveringMovements);
+  deliveries.forEach(addUnits);
+  const onHandLevels = listNegativeLevels();
+  return {
+    negativeLevels: [...shopLevels, ...onHandLevels],
+    coveringMovements: [...deliveries, ...onHandLevels.flatMap(createCoveringMovements)],
+  };
+}
+
+function describeMissingStock(
+  { records }: PlanningContext,
+  levels: readonly ProjectedLevel[],
+): MissingStock[] {
+  const productsById = indexBy(records.products, (product) => product.id);
+  const shopsById = indexBy(records.shops, (shop) => shop.id);
+  return levels.map(({ shopId, productId, quantity }) => ({
+    shopId,
+    productId,
+    productName: productsById.get(productId)?.name ?? '',
+    shopName: shopId === null ? null : (shopsById.get(shopId)?.name ?? ''),
+    quantity: -quantity,
+  }));
+}
+
 /**
  * Applies `entries`, which must be sorted by date, to the stored stock. It rejects refunds of more than was
  * sold, and asks to add the stock that is missing. `coveringMovements` is empty until the seller agrees.
@@ -90,36 +138,14 @@ export async function projectStock<Entry extends RowUnits>(
   context: PlanningContext,
   entries: readonly Entry[],
 ) {
-  const { records, reader, answers } = context;
-  const { getLevel, addUnits, listNegativeLevels } = createProjection(await records.listStockLevels(entries));
-  await forEachInChunks(entries, context.progress.projectStock, addUnits);
+  const { records, answers } = context;
+  const keys = await uniqueByInChunks(entries, context.progress.listStockKeys, serializeStockKey);
+  const projection = createProjection(await records.listStockLevels(keys));
+  await forEachInChunks(entries, context.progress.projectStock, projection.addUnits);
 
-  const rejectedEntries = new Set<Entry>();
-  for (const entry of entries.toReversed()) {
-    if (entry.type !== 'refund' || entry.quantity === 0 || getLevel(entry, entry.date).unitsSold >= 0)
-      continue;
-    addUnits({ ...entry, quantity: -entry.quantity });
-    rejectedEntries.add(entry);
-    rejectRow(context, entry.row, reader.createError(entry.row, 'product', 'refundWithoutSale'));
-  }
-
-  const productsById = indexBy(records.products, (product) => product.id);
-  const shopsById = indexBy(records.shops, (shop) => shop.id);
-  const missingStock: MissingStock[] = [];
-  const coveringMovements: MovementInput[] = [];
-  // The missing deliveries come out of on-hand stock, so they are added before it is checked.
-  for (const isOnHand of [false, true]) {
-    for (const level of listNegativeLevels().filter(({ shopId }) => (shopId === null) === isOnHand)) {
-      const { shopId, productId } = level;
-      const productName = productsById.get(productId)?.name ?? '';
-      const shopName = shopId === null ? null : (shopsById.get(shopId)?.name ?? '');
-      missingStock.push({ shopId, productId, productName, shopName, quantity: -level.quantity });
-      const movements = createCoveringMovements(level);
-      movements.forEach(addUnits);
-      coveringMovements.push(...movements);
-    }
-  }
-
+  const rejectedEntries = rejectExcessRefunds(context, projection, entries);
+  const { negativeLevels, coveringMovements } = coverNegativeLevels(projection);
+  const missingStock = describeMissingStock(context, negativeLevels);
   if (missingStock.length > 0 && !answers.addMissingStock)
     context.questions.push({ type: 'missingStock', missingStock });
   return {
