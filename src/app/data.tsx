@@ -34,8 +34,8 @@ export default function DataScreen() {
         <Section title={t('backup.spreadsheets.title')}>
           <RowGroup>
             <ListRow
-              title={t('backup.spreadsheets.import')}
-              subtitle={t('backup.spreadsheets.importHint')}
+              title={t('import.title')}
+              subtitle={t('import.subtitle')}
               leading={<IconTile icon="download" tone="blue" />}
               hasChevron
               onPress={() => router.navigate('/import')}

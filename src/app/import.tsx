@@ -23,6 +23,12 @@ export default function ImportScreen() {
   const catalog = catalogQuery.data;
   if (!catalog) return <QueryFallbackScreen title={t('import.title')} leading="back" query={catalogQuery} />;
 
+  // A seller who sets up from spreadsheets has a product list after the shop list.
+  function importAnotherFile(): void {
+    if (target.kind === 'shops' && catalog?.products.length === 0) setTarget({ kind: 'products' });
+    flow.restartFlow();
+  }
+
   const { step } = flow;
   switch (step.name) {
     case 'start':
@@ -32,6 +38,13 @@ export default function ImportScreen() {
     case 'preview':
       return <PreviewStep flow={flow} catalog={catalog} preview={step.preview} />;
     case 'result':
-      return <ResultStep preview={step.preview} result={step.result} onRestart={flow.restartFlow} />;
+      return (
+        <ResultStep
+          preview={step.preview}
+          result={step.result}
+          onUndone={flow.restartFlow}
+          onImportAnother={importAnotherFile}
+        />
+      );
   }
 }

@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useShowDialog } from '@/context/dialog-context';
 import { useServices } from '@/context/services-context';
 import { FreeLimitError } from '@/lib/errors';
 
-import { useErrorMessages } from './use-error-messages';
+import { useShowErrorDialog } from './use-error-dialog';
 import { usePremium } from './use-premium';
 
 type Action = () => Promise<unknown>;
@@ -16,10 +14,8 @@ type Action = () => Promise<unknown>;
  * else to a dialog.
  */
 export function useActionRunner(onError?: (error: unknown) => void) {
-  const { t } = useTranslation();
   const { haptics } = useServices();
-  const showDialog = useShowDialog();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorDialog = useShowErrorDialog();
   const { requirePremium } = usePremium();
   // State changes only at the next render, which can come after the second tap.
   const isRunningRef = useRef(false);
@@ -33,8 +29,7 @@ export function useActionRunner(onError?: (error: unknown) => void) {
   function reportError(error: unknown): void {
     haptics.signalError();
     if (onError) onError(error);
-    else
-      void showDialog({ title: t('common.actionErrorTitle'), message: getErrorMessage(error), actions: [] });
+    else showErrorDialog(error);
   }
 
   async function runAction(action: Action): Promise<void> {

@@ -1,15 +1,23 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useSnackbarControls } from '@/context/snackbar-context';
 
 import { navigateBack } from './navigation';
 import { useActionRunner } from './use-action-runner';
 import { useConfirm } from './use-confirm';
 import { useErrorMessages } from './use-error-messages';
 
+interface FormActionOptions {
+  hasChanges?: boolean;
+  /** From `useForm`. With it, the next edit clears `errorMessage`. */
+  subscribe?(options: { formState: { values: true }; callback(): void }): () => void;
+}
+
 /** Saving and leaving for a form screen. Leaving with `hasChanges` asks first, by button, gesture or back key. */
-export function useFormActions(hasChanges: boolean) {
+export function useFormActions({ hasChanges = false, subscribe }: FormActionOptions = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -17,6 +25,15 @@ export function useFormActions(hasChanges: boolean) {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { runAction, isRunning } = useActionRunner((error) => setErrorMessage(getErrorMessage(error)));
   const hasLeftRef = useRef(false);
+  const { dismissAction } = useSnackbarControls();
+
+  // The previous save's Undo would sit just above this form's Save button.
+  useEffect(() => dismissAction(), [dismissAction]);
+
+  useEffect(
+    () => subscribe?.({ formState: { values: true }, callback: () => setErrorMessage(null) }),
+    [subscribe],
+  );
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =

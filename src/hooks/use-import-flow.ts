@@ -4,7 +4,7 @@ import { useDatabase } from '@/context/database-context';
 import { useServices } from '@/context/services-context';
 import { commitImport, type ImportResult, markImportPaid, undoImport } from '@/db/import/commit-import';
 import { loadImportFile, planImport } from '@/db/import/plan-import';
-import { ImportError, OperationCancelledError } from '@/lib/errors';
+import { ImportError } from '@/lib/errors';
 import type { ImportAnswers } from '@/lib/import/answers';
 import type { EncodingChoice } from '@/lib/import/files/decode-text';
 import { assertImportFileSize } from '@/lib/import/files/read-file';
@@ -14,7 +14,7 @@ import { type ProgressCallback, scaleProgress } from '@/lib/progress';
 import { useActionRunner } from './use-action-runner';
 import { useDatabaseMutation, useGetWriteContext } from './use-database-mutation';
 import { useErrorMessages } from './use-error-messages';
-import { useProgress } from './use-progress';
+import { ignoreCancellation, useProgress } from './use-progress';
 
 export type ImportTarget = Pick<ImportRequest, 'kind' | 'shopId'>;
 
@@ -70,9 +70,7 @@ export function useImportFlow() {
   function runStepAction(action: () => Promise<unknown>): void {
     void runAction(async () => {
       setErrorMessage(null);
-      await action().catch((error: unknown) => {
-        if (!(error instanceof OperationCancelledError)) throw error;
-      });
+      await action().catch(ignoreCancellation);
     });
   }
 

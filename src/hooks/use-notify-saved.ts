@@ -1,25 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShowDialog } from '@/context/dialog-context';
 import { useServices } from '@/context/services-context';
 import { useShowSnackbar } from '@/context/snackbar-context';
 
-import { useErrorMessages } from './use-error-messages';
+import { useShowErrorDialog } from './use-error-dialog';
 
 /** Returns a function that confirms a save with a haptic and a snackbar, which offers Undo when `undo` is given. */
 export function useNotifySaved(): (message: string, undo?: () => Promise<unknown>) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
-  const showDialog = useShowDialog();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorDialog = useShowErrorDialog();
 
   function runUndo(undo: () => Promise<unknown>): void {
-    undo().then(
-      () => showSnackbar({ message: t('common.undone') }),
-      (error: unknown) =>
-        showDialog({ title: t('common.actionErrorTitle'), message: getErrorMessage(error), actions: [] }),
-    );
+    undo().then(() => showSnackbar({ message: t('common.undone') }), showErrorDialog);
   }
 
   return (message, undo) => {

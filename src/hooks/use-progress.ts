@@ -36,3 +36,8 @@ export function useProgress() {
     },
   };
 }
+
+/** Rethrows any error other than the rejection that `cancelOperation` causes. */
+export function ignoreCancellation(error: unknown): void {
+  if (!(error instanceof OperationCancelledError)) throw error;
+}

@@ -1,12 +1,11 @@
 import { useServices } from '@/context/services-context';
 import type { PremiumReason } from '@/lib/entitlement';
-import { OperationCancelledError } from '@/lib/errors';
 import { type ChunkSink, createFileName, type FileExtension, MIME_TYPES } from '@/lib/files';
 import type { ProgressCallback } from '@/lib/progress';
 
 import { useActionRunner } from './use-action-runner';
 import { usePremium } from './use-premium';
-import { useProgress } from './use-progress';
+import { ignoreCancellation, useProgress } from './use-progress';
 
 interface ShareRequest {
   /** What the file holds and for which dates. The app's name is put before them. */
@@ -16,10 +15,6 @@ interface ShareRequest {
   premiumReason: PremiumReason | null;
   writeContent(write: ChunkSink, onProgress: ProgressCallback): void | Promise<void>;
   onShared?(): Promise<unknown>;
-}
-
-function ignoreCancellation(error: unknown): void {
-  if (!(error instanceof OperationCancelledError)) throw error;
 }
 
 /** Opens the Paywall if it must, writes a file and opens the share sheet. A failure shows in a dialog. */

@@ -1,5 +1,4 @@
 import { useToday } from '@/context/settings-context';
-import { deleteBatch } from '@/db/repos/movement-changes';
 import { getShop } from '@/db/repos/shops';
 import { listVisits, undoVisit } from '@/db/repos/visits/records';
 import { saveVisit } from '@/db/repos/visits/save';
@@ -73,11 +72,4 @@ export function useUndoVisitMutation() {
 
 export function useSettleVariancesMutation() {
   return useDatabaseMutation({ tables: ['movements'], write: settleStockVariances });
-}
-
-export function useUndoSettlementMutation() {
-  return useDatabaseMutation({
-    tables: ['movements'],
-    write: (transaction, batchId: Id, context) => deleteBatch(transaction, batchId, context),
-  });
 }

@@ -43,6 +43,14 @@ describe('a catalog', () => {
     expect(getVisibleText()).toContain('Walnut board');
   });
 
+  it('expects the products next after a first shop list', async () => {
+    await app.launch('/import');
+    await pickFile('Name,Commission %\nShop A,20');
+    await tap('Import 1 shop');
+    await tap('Import another file');
+    expect(getControl('Products')).toBeChecked();
+  });
+
   it('has a blank template on the free plan', async () => {
     await app.launch('/import?kind=opening-stock');
     await tap('Get a blank template');

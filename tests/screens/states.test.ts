@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
+import * as homeScreen from '@/db/screens/home';
 import * as shopScreens from '@/db/screens/shops';
 
 import { getVisibleText, navigateTo, queryControls, settleApp, tap } from '../support/interactions';
@@ -67,6 +68,24 @@ test.each(['/shops/9', '/products/9', '/movements/9'])(
     expect(screen.getByText('This record no longer exists')).toBeOnTheScreen();
   },
 );
+
+test('Home keeps its layout, with no figures, while it loads', async () => {
+  const getSummary = jest.spyOn(homeScreen, 'getHomeSummary').mockReturnValue(new Promise(() => undefined));
+
+  await app.launch();
+
+  const skeleton = within(screen.getByLabelText('Loading'));
+  expect(skeleton.getByLabelText('Sales this month: —', { includeHiddenElements: true })).toBeOnTheScreen();
+  getSummary.mockRestore();
+});
+
+test('an empty Home leads to restoring a backup', async () => {
+  await app.launch();
+
+  await tap('Restore a backup');
+
+  expect(app.getPathname()).toBe('/data');
+});
 
 test('an unknown route leads Home', async () => {
   await app.launch('/missing');

@@ -88,7 +88,7 @@ describe('counting', () => {
     await openVisit();
     await tap('Add products');
     await tap('Oat soap');
-    await tap('Done');
+    await tap('Add 1 product');
     await typeRefill('5', 'Oat soap');
     await reviewAndSaveVisit();
     expect(await getShelfQuantity(app.database, { shopId: '1', productId })).toBe(5);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertSection } from '@/components/alerts/alert-section';
 import { FirstSteps } from '@/components/home/first-steps';
+import { HomeSkeleton } from '@/components/home/home-skeleton';
 import { LatestMovements } from '@/components/home/latest-movements';
 import { MonthHero } from '@/components/home/month-hero';
 import { StockTiles } from '@/components/products/stock-tiles';
@@ -26,13 +27,22 @@ export default function HomeScreen() {
     title: t('common.appName'),
     subtitle: formatDay(today, 'weekday'),
     action: {
-      label: t('home.settings'),
+      label: t('settings.title'),
       icon: 'settings-outline',
       onPress: () => router.navigate('/settings'),
     },
   } as const;
 
-  if (!summaryQuery.isSuccess) return <QueryFallbackScreen {...header} query={summaryQuery} />;
+  if (summaryQuery.isPending) {
+    return (
+      <Screen {...header}>
+        <ScrollContent>
+          <HomeSkeleton />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  if (summaryQuery.isError) return <QueryFallbackScreen {...header} query={summaryQuery} />;
   const { shopCount, productCount, unitsOnHand, unitsAtShops, monthTotals, latestMovements } =
     summaryQuery.data;
   const isSetUp = (shopCount > 0 && productCount > 0) || latestMovements.length > 0;
@@ -42,7 +52,7 @@ export default function HomeScreen() {
         <MonthHero
           monthTotals={monthTotals}
           totalReceivable={overview?.receivableTotal}
-          oldestUnpaidDate={overview?.oldestUnpaidDate ?? null}
+          oldestUnpaidDate={overview?.oldestUnpaidDate}
         />
         <StockTiles unitsOnHand={unitsOnHand} unitsAtShops={unitsAtShops} />
         {overviewQuery.isError && <QueryFallback query={overviewQuery} />}

@@ -35,15 +35,16 @@ export default function CurrencyScreen() {
   const { currencySymbol, currencyDecimals } = useSettings();
   const notifySaved = useNotifySaved();
   const { mutateAsync: saveCurrency } = useChangeCurrencyMutation();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, subscribe, formState } = useForm({
     resolver: standardSchemaResolver(currencySchema),
     defaultValues: { currencySymbol, currencyDecimals },
   });
   const typedSymbol = useWatch({ control, name: 'currencySymbol' }).trim();
   const { field: decimalsField } = useController({ control, name: 'currencyDecimals' });
-  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
-    formState.isDirty,
-  );
+  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions({
+    hasChanges: formState.isDirty,
+    subscribe,
+  });
 
   const saveForm = handleSubmit(async (currency) => {
     await saveCurrency(currency);
@@ -82,7 +83,7 @@ export default function CurrencyScreen() {
           <FormTextField
             control={control}
             name="currencySymbol"
-            kind="lastText"
+            isLast
             autoCapitalize="none"
             autoCorrect={false}
             label={t('currency.symbol')}

@@ -19,7 +19,7 @@ export default function EraseScreen() {
   const { t } = useTranslation();
   const notifySaved = useNotifySaved();
   const { mutateAsync: eraseAllData, isError } = useEraseMutation();
-  const { submitForm, leaveForm, isSaving } = useFormActions(false);
+  const { submitForm, leaveForm, isSaving } = useFormActions();
   const [typedText, setTypedText] = useState('');
   const word = t('settings.erase.word');
 
@@ -62,7 +62,7 @@ export default function EraseScreen() {
         </RowGroup>
         <Card>
           <TextField
-            kind="lastText"
+            isLast
             label={t('settings.erase.prompt', { word })}
             value={typedText}
             onChangeText={setTypedText}

@@ -84,7 +84,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
   const { icon, tone, title, subtitle, href } = describeAlert(alert, t, useFormatter());
   // `navigate` would stack a second copy of the tabs over the list of all alerts.
-  const openFix = () =>
+  const openAlertTarget = () =>
     alert.kind === 'lowStock' && router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
   return (
     <ListRow
@@ -92,7 +92,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
       title={title}
       subtitle={subtitle}
       hasChevron
-      onPress={openFix}
+      onPress={openAlertTarget}
     />
   );
 }

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ImportButton } from '@/components/forms/import-button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
+import { TextButton } from '@/components/ui/text-button';
 import { useOpenNewRecord } from '@/hooks/use-open-new-record';
 
 /** Shown until the seller has a shop and a product, which a first movement needs. */
@@ -34,7 +36,10 @@ export function FirstSteps({ hasShop, hasProduct }: { hasShop: boolean; hasProdu
           },
         ]}
       />
-      <ImportButton />
+      <ImportButton kind={hasShop ? 'products' : 'shops'} />
+      {!hasShop && !hasProduct && (
+        <TextButton label={t('backup.startup.action')} onPress={() => router.navigate('/data')} />
+      )}
     </EmptyState>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Columns } from '@/components/ui/columns';
 import { FittedText } from '@/components/ui/fitted-text';
 import { HeroCard } from '@/components/ui/hero-card';
+import { NO_FIGURE } from '@/components/ui/no-figure';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
@@ -11,8 +12,6 @@ import { useFormatter } from '@/context/settings-context';
 import { useUnpaidAge } from '@/hooks/use-unpaid-age';
 import type { IsoDate, MinorUnits } from '@/lib/model';
 import type { SalesTotals } from '@/lib/money';
-
-const NO_FIGURE = '—';
 
 interface HeroFigureProps {
   label: string;
@@ -47,21 +46,21 @@ function HeroFigure({ label, amount, detail, isPrimary }: HeroFigureProps) {
   );
 }
 
+/** Each value is undefined until it has loaded. */
 interface MonthHeroProps {
-  monthTotals: SalesTotals;
-  /** Undefined until it has loaded, which is after the month's totals. */
-  totalReceivable: MinorUnits | undefined;
-  oldestUnpaidDate: IsoDate | null;
+  monthTotals?: SalesTotals;
+  totalReceivable?: MinorUnits;
+  oldestUnpaidDate?: IsoDate | null;
 }
 
-export function MonthHero({ monthTotals, totalReceivable, oldestUnpaidDate }: MonthHeroProps) {
+export function MonthHero({ monthTotals, totalReceivable, oldestUnpaidDate = null }: MonthHeroProps) {
   const { t } = useTranslation();
   const unpaidAge = useUnpaidAge(oldestUnpaidDate);
   return (
     <HeroCard>
-      <HeroFigure label={t('home.salesThisMonth')} amount={monthTotals.revenue} isPrimary />
+      <HeroFigure label={t('home.salesThisMonth')} amount={monthTotals?.revenue} isPrimary />
       <Columns>
-        <HeroFigure label={t('home.profit')} amount={monthTotals.profit} />
+        <HeroFigure label={t('home.profit')} amount={monthTotals?.profit} />
         <HeroFigure label={t('home.shopsOweYou')} amount={totalReceivable} detail={unpaidAge?.shortLabel} />
       </Columns>
     </HeroCard>

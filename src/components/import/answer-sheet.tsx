@@ -1,8 +1,5 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { toProductOption, toShopOption } from '@/components/movements/catalog-options';
-import { ButtonRow } from '@/components/ui/button-row';
 import type { Option } from '@/components/ui/option-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { MAX_CURRENCY_DECIMALS } from '@/constants/limits';
@@ -12,9 +9,8 @@ import { AMOUNT_TYPES, DATE_ORDERS } from '@/lib/import/answers';
 import { parseDateCell } from '@/lib/import/cells/dates';
 import { parseNumberCell } from '@/lib/import/cells/numbers';
 import { getMappedHeader } from '@/lib/import/columns/layout';
-import type { UnmatchedItem } from '@/lib/import/plan';
-import type { Id } from '@/lib/model';
 
+import { MatchSheet } from './match-sheet';
 import { type AnswerSheetRequest, usePreview } from './preview-context';
 
 export const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' } as const;
@@ -25,51 +21,6 @@ function describeReading(example: string, separator: DecimalSeparator): string |
   return result.ok
     ? `${example} → ${Number(formatScaledDecimal(result.value, MAX_CURRENCY_DECIMALS))}`
     : null;
-}
-
-function MatchSheet({ item, onClose }: { item: UnmatchedItem; onClose(): void }) {
-  const { t } = useTranslation();
-  const { catalog, answers, applyAnswers } = usePreview();
-  const isShop = item.recordType === 'shop';
-
-  function chooseRecord(recordId: Id | null): void {
-    const field = isShop ? 'shopMatches' : 'productMatches';
-    onClose();
-    applyAnswers({ [field]: { ...answers[field], [item.key]: recordId } });
-  }
-
-  function openNewRecord(): void {
-    onClose();
-    router.navigate(isShop ? '/shops/new' : '/products/new');
-  }
-
-  return (
-    <OptionSheet
-      title={t('import.items.matchTitle', { label: item.label })}
-      role="radio"
-      options={isShop ? catalog.shops.map(toShopOption) : catalog.products.map(toProductOption)}
-      selectedValues={item.recordId === null ? [] : [item.recordId]}
-      onPressOption={chooseRecord}
-      onClose={onClose}
-      footer={
-        <ButtonRow
-          buttons={[
-            {
-              label: t(`import.items.${item.recordType}.add`),
-              icon: 'add',
-              variant: 'secondary',
-              onPress: openNewRecord,
-            },
-            {
-              label: t('import.actions.skipRows', { count: item.rowNumbers.length }),
-              variant: 'plain',
-              onPress: () => chooseRecord(null),
-            },
-          ]}
-        />
-      }
-    />
-  );
 }
 
 export function AnswerSheet({ request, onClose }: { request: AnswerSheetRequest; onClose(): void }) {

@@ -1,13 +1,8 @@
 import { createRequiredContext } from '@/context/required-context';
+import type { Catalog } from '@/db/screens/movement-form';
 import type { ImportAnswers } from '@/lib/import/answers';
 import type { ImportFile } from '@/lib/import/files/sheet';
 import type { ImportPlan, SkipReason, UnmatchedItem } from '@/lib/import/plan';
-import type { Product, Shop } from '@/lib/model';
-
-export interface Catalog {
-  shops: Shop[];
-  products: Product[];
-}
 
 /** A full-screen page in front of the preview's overview. */
 export type PreviewPage =

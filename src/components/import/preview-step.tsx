@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/screen';
+import type { Catalog } from '@/db/screens/movement-form';
 import { useConfirm } from '@/hooks/use-confirm';
 import type { ImportFlow, ImportPreview } from '@/hooks/use-import-flow';
 import { joinParts } from '@/lib/text';
@@ -11,7 +12,7 @@ import { joinParts } from '@/lib/text';
 import { AnswerSheet } from './answer-sheet';
 import { CommitAction } from './commit-action';
 import { FlowFooter } from './flow-footer';
-import { type AnswerSheetRequest, type Catalog, PreviewContext, type PreviewPage } from './preview-context';
+import { type AnswerSheetRequest, PreviewContext, type PreviewPage } from './preview-context';
 import { PreviewOverview } from './preview-overview';
 import { PageActions, PageContent } from './preview-pages';
 
@@ -38,11 +39,11 @@ export function PreviewStep({ flow, catalog, preview }: PreviewStepProps) {
   const refreshPlan = useEffectEvent(() => applyAnswers({}));
   useEffect(() => navigation.addListener('focus', () => refreshPlan()), [navigation]);
 
-  async function goBack(): Promise<void> {
+  async function leavePageOrStep(): Promise<void> {
     if (page) return setPage(null);
-    const hasManualWork = [answers.productMatches, answers.shopMatches, answers.columns].some(Boolean);
+    const hasManualAnswers = [answers.productMatches, answers.shopMatches, answers.columns].some(Boolean);
     const mayLeave =
-      !hasManualWork ||
+      !hasManualAnswers ||
       (await confirm({
         title: t('import.leave.title'),
         message: t('import.leave.message'),
@@ -52,7 +53,7 @@ export function PreviewStep({ flow, catalog, preview }: PreviewStepProps) {
       }));
     if (mayLeave) flow.restartFlow();
   }
-  usePreventRemove(true, goBack);
+  usePreventRemove(true, leavePageOrStep);
 
   function getTitle(): string {
     if (!page) return t('import.previewTitle');
@@ -71,7 +72,7 @@ export function PreviewStep({ flow, catalog, preview }: PreviewStepProps) {
         title={getTitle()}
         subtitle={joinParts([shopName, fileName])}
         leading="back"
-        onLeadingPress={goBack}
+        onLeadingPress={leavePageOrStep}
         footer={
           <FlowFooter flow={flow} showsProgress={rowCount >= MIN_ROWS_FOR_PROGRESS}>
             {page ? (

@@ -51,10 +51,16 @@ function PaymentOffer({ result }: { result: ImportResult }) {
 interface ResultStepProps {
   preview: ImportPreview;
   result: ImportResult;
-  onRestart(): void;
+  onUndone(): void;
+  onImportAnother(): void;
 }
 
-export function ResultStep({ preview: { plan, fileName }, result, onRestart }: ResultStepProps) {
+export function ResultStep({
+  preview: { plan, fileName },
+  result,
+  onUndone,
+  onImportAnother,
+}: ResultStepProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const notifySaved = useNotifySaved();
@@ -76,7 +82,7 @@ export function ResultStep({ preview: { plan, fileName }, result, onRestart }: R
     if (!isConfirmed) return;
     await undoMutation.mutateAsync(result);
     notifySaved(t('common.undone'));
-    onRestart();
+    onUndone();
   }
 
   const undoButton = {
@@ -89,7 +95,7 @@ export function ResultStep({ preview: { plan, fileName }, result, onRestart }: R
   const restartButton = {
     label: t('import.result.importAnother'),
     variant: 'secondary',
-    onPress: onRestart,
+    onPress: onImportAnother,
   } as const;
   const skippedCount = plan.skippedRows.length;
   return (

@@ -15,6 +15,7 @@ import { Section } from '@/components/ui/section';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
+import type { Catalog } from '@/db/screens/movement-form';
 import type { ImportFlow, ImportTarget } from '@/hooks/use-import-flow';
 import { useShareFile } from '@/hooks/use-share-file';
 import { formatInteger } from '@/lib/format-number';
@@ -23,7 +24,6 @@ import { MAX_CSV_ROWS, MAX_IMPORT_FILE_MEGABYTES, MAX_XLSX_ROWS } from '@/lib/im
 import { formatTemplate, TEMPLATE_FIELDS } from '@/lib/import/templates';
 
 import { FlowFooter } from './flow-footer';
-import type { Catalog } from './preview-context';
 
 const KIND_APPEARANCE: Record<ImportKind, { icon: IconName; tone: Tone }> = {
   shops: { icon: 'storefront-outline', tone: 'accent' },

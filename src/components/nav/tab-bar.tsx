@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { TAB_BAR_HEIGHT } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { INDICATOR_SPRING } from '@/constants/motion';
@@ -82,7 +83,7 @@ const styles = StyleSheet.create({
   tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row' },
   tab: {
     flex: 1,
-    minHeight: 58,
+    minHeight: TAB_BAR_HEIGHT,
     paddingTop: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',

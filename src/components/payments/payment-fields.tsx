@@ -63,8 +63,7 @@ export function PaymentFields({ control, onKindChange }: PaymentFieldsProps) {
         name="note"
         label={t(isAdjustment ? 'payments.reason' : 'common.note')}
         hint={t(`payments.noteHints.${kind.value}`)}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
+        isLast
       />
     </>
   );

@@ -51,7 +51,7 @@ export function PaymentForm({ shop, receivableBalance, payment, initialKind = 'p
     return kind === 'payment' && receivableBalance > 0 ? formatAmountInput(receivableBalance) : '';
   }
 
-  const { control, handleSubmit, resetField } = useForm({
+  const { control, handleSubmit, resetField, subscribe } = useForm({
     resolver: standardSchemaResolver(createPaymentFormSchema(numberFormat)),
     defaultValues: {
       kind: payment?.kind ?? initialKind,
@@ -62,7 +62,10 @@ export function PaymentForm({ shop, receivableBalance, payment, initialKind = 'p
     },
   });
   const { isDirty, dirtyFields } = useFormState({ control });
-  const { submitForm, leaveForm, reportInvalidFields, errorMessage, isSaving } = useFormActions(isDirty);
+  const { submitForm, leaveForm, reportInvalidFields, errorMessage, isSaving } = useFormActions({
+    hasChanges: isDirty,
+    subscribe,
+  });
 
   function resetDefaultAmount(kind: PaymentKind): void {
     if (!dirtyFields.amount) resetField('amount', { defaultValue: getDefaultAmount(kind) });

@@ -48,13 +48,14 @@ export function ProductForm({ edited }: { edited?: EditableProduct }) {
   const { getErrorMessage } = useErrorMessages();
   const { mutateAsync: saveProduct } = useSaveProductMutation(edited?.product.id);
   const { mutateAsync: deleteProduct } = useDeleteProductMutation();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, subscribe, formState } = useForm({
     resolver: standardSchemaResolver(createProductFormSchema(formatter.numberFormat)),
     defaultValues: toFormValues(edited?.product, formatter),
   });
-  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
-    formState.isDirty,
-  );
+  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions({
+    hasChanges: formState.isDirty,
+    subscribe,
+  });
 
   function showErrorBesideField(error: unknown): void {
     const field = findErrorField(error);

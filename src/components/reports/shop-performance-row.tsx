@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { NO_FIGURE } from '@/components/ui/no-figure';
 import { useFormatter } from '@/context/settings-context';
 import type { MinorUnits } from '@/lib/model';
 import type { ShopPerformance } from '@/lib/report';
 
 import { RankedRow } from './ranked-row';
-
-const NO_VALUE = '—';
 
 interface ShopPerformanceRowProps {
   shop: ShopPerformance;
@@ -18,7 +17,7 @@ interface ShopPerformanceRowProps {
 export function ShopPerformanceRow({ shop, rank, topRevenue }: ShopPerformanceRowProps) {
   const { t } = useTranslation();
   const { formatInteger, formatMoney } = useFormatter();
-  const percent = shop.sellThroughPercent === null ? NO_VALUE : `${formatInteger(shop.sellThroughPercent)}%`;
+  const percent = shop.sellThroughPercent === null ? NO_FIGURE : `${formatInteger(shop.sellThroughPercent)}%`;
   return (
     <RankedRow
       rank={rank}

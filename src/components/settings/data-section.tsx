@@ -14,8 +14,8 @@ export function DataSection() {
   const { formatRelativeDay } = useFormatter();
   const backupStatus =
     lastBackupAt === null
-      ? t('settings.noBackup')
-      : t('settings.lastBackup', { date: formatRelativeDay(toLocalDate(new Date(lastBackupAt))) });
+      ? t('backup.create.noBackup')
+      : t('backup.create.lastBackup', { date: formatRelativeDay(toLocalDate(new Date(lastBackupAt))) });
 
   return (
     <Section title={t('settings.sections.data')}>
@@ -23,23 +23,23 @@ export function DataSection() {
         <SettingsRow
           icon="download-outline"
           tone="violet"
-          title={t('settings.import')}
-          subtitle={t('settings.importHint')}
+          title={t('import.title')}
+          subtitle={t('import.subtitle')}
           hasChevron
           onPress={() => router.navigate('/import')}
         />
         <SettingsRow
           icon="share-outline"
           tone="blue"
-          title={t('settings.export')}
-          subtitle={t('settings.exportHint')}
+          title={t('export.title')}
+          subtitle={t('export.subtitle')}
           hasChevron
           onPress={() => router.navigate('/export')}
         />
         <SettingsRow
           icon="archive-outline"
           tone="amber"
-          title={t('settings.backup')}
+          title={t('backup.title')}
           subtitle={backupStatus}
           hasChevron
           onPress={() => router.navigate('/data')}

@@ -67,7 +67,7 @@ export function ShopPriceSheet({ shopId, price, onClose }: ShopPriceSheetProps) 
           label={t('payments.prices.field')}
           hint={t('payments.prices.standard', { price: formatMoney(standardPrice) })}
           autoFocus
-          returnKeyType="done"
+          isLast
           onSubmitEditing={submitPrice}
         />
       </SheetContent>

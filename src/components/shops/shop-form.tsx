@@ -42,13 +42,14 @@ export function ShopForm({ edited }: { edited?: EditableShop }) {
   const notifySaved = useNotifySaved();
   const { mutateAsync: saveShop } = useSaveShopMutation(edited?.shop.id);
   const { mutateAsync: deleteShop } = useDeleteShopMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, subscribe, formState } = useForm({
     resolver: standardSchemaResolver(createShopFormSchema(formatter.numberFormat)),
     defaultValues: toFormValues(edited?.shop, formatter),
   });
-  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
-    formState.isDirty,
-  );
+  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions({
+    hasChanges: formState.isDirty,
+    subscribe,
+  });
 
   function saveForm(message: string, overrides?: Partial<ShopInput>) {
     return submitForm(

@@ -12,8 +12,7 @@ const FLOATING_BUTTON_HEIGHT = 54;
 export const FLOATING_BUTTON_CLEARANCE = FLOATING_BUTTON_HEIGHT + SPACING.lg;
 
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
-  const snackbarHeight = use(SnackbarHeightContext);
-  const bottom = snackbarHeight === 0 ? SPACING.lg : snackbarHeight + SPACING.xxl + SPACING.sm;
+  const bottom = use(SnackbarHeightContext) + SPACING.lg;
   return <Button {...props} style={[styles.button, { bottom }]} />;
 }
 

@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TARGET_SIZE, TEXT_VARIANTS } from '@/constants/theme';
@@ -11,6 +12,7 @@ export interface InputProps extends TextInputProps {
 
 /** A themed text input with no box. Never set `maxLength` or rewrite `value`: both break Pinyin composition. */
 export function Input({ label, style, ...props }: InputProps) {
+  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   return (
     <TextInput
@@ -18,6 +20,8 @@ export function Input({ label, style, ...props }: InputProps) {
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
+      // iOS number pads have no return key. React Native adds a button for it, in English by default.
+      inputAccessoryViewButtonLabel={t(props.returnKeyType === 'next' ? 'common.next' : 'common.done')}
       {...props}
       style={[styles.input, { color: colors.text }, style]}
     />

@@ -76,7 +76,12 @@ export function ListRow(props: ListRowProps) {
       {props.hasChevron && <Icon name="chevron-forward" color={colors.secondaryText} size={18} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View style={styles.row} accessible>
+        {content}
+      </View>
+    );
 
   const detailText = typeof detail === 'object' ? detail.label : detail;
   return (

@@ -56,6 +56,8 @@ export function OptionDropdown<Value extends string>(props: OptionDropdownProps<
       flatListProps={{
         accessibilityLabel: title,
         ListEmptyComponent: emptyView,
+        // The library does not move its list clear of the keyboard.
+        keyboardDismissMode: 'on-drag',
         initialNumToRender: 12,
         windowSize: 3,
       }}
@@ -72,5 +74,6 @@ export function OptionDropdown<Value extends string>(props: OptionDropdownProps<
 const styles = StyleSheet.create({
   // The caller draws the trigger. The library's own stays only to be measured.
   anchor: { position: 'absolute', top: 0, width: 2, height: 2, overflow: 'hidden' },
-  list: { left: 0, borderWidth: 0 },
+  // On a tablet the library leaves only the space under the anchor, which in a footer is too little.
+  list: { position: 'absolute', bottom: 0, left: undefined, borderWidth: 0 },
 });

@@ -42,5 +42,6 @@ export function PickerTrigger(props: PickerTriggerProps) {
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1, marginVertical: SPACING.xs },
+  // With flexGrow, Yoga would stretch a trigger that is sized by its content to the whole line.
+  value: { flexShrink: 1, marginRight: 'auto', marginVertical: SPACING.xs },
 });

@@ -8,8 +8,8 @@ import { ScreenInsetsContext } from './screen';
 
 /** Keeps the focused input, and the error line under it, above the keyboard and the screen's footer. */
 export function InputScrollView(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
-  const { footerHeight } = use(ScreenInsetsContext);
-  return <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + SPACING.xxl + SPACING.lg} />;
+  const { stickyFooterHeight } = use(ScreenInsetsContext);
+  return <KeyboardAwareScrollView {...props} bottomOffset={stickyFooterHeight + SPACING.xxl + SPACING.lg} />;
 }
 
 /** The scrolling body of a Screen, with even spacing between its children. */

@@ -6,21 +6,30 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_DURATION_MS } from '@/constants/motion';
 import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
-import { SnackbarContext, SnackbarHeightContext, type SnackbarRequest } from '@/context/snackbar-context';
+import {
+  SnackbarContext,
+  SnackbarControlsContext,
+  SnackbarHeightContext,
+  type SnackbarRequest,
+} from '@/context/snackbar-context';
 
 import { Text } from './text';
 import { TextButton } from './text-button';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 8000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_MARGIN = SPACING.md;
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const [offset, setOffset] = useState(0);
+  const bottom = useSafeAreaInsets().bottom + offset + BOTTOM_MARGIN;
   const [request, setRequest] = useState<SnackbarRequest | null>(null);
   const [height, setHeight] = useState(CONTROL_HEIGHT);
+  const [controls] = useState(() => ({
+    setOffset,
+    dismissAction: () => setRequest((current) => (current?.action ? null : current)),
+  }));
 
   useEffect(() => {
     if (request === null) return;
@@ -39,9 +48,11 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 
   return (
     <SnackbarContext value={setRequest}>
-      <SnackbarHeightContext value={request ? height : 0}>{children}</SnackbarHeightContext>
+      <SnackbarControlsContext value={controls}>
+        <SnackbarHeightContext value={request ? height + BOTTOM_MARGIN : 0}>{children}</SnackbarHeightContext>
+      </SnackbarControlsContext>
       {request && (
-        <View style={[styles.frame, { bottom }]}>
+        <View testID="snackbar" style={[styles.frame, { bottom }]}>
           <Animated.View
             entering={FadeIn.duration(FADE_DURATION_MS)}
             onLayout={(event) => setHeight(event.nativeEvent.layout.height)}

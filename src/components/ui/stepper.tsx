@@ -9,6 +9,7 @@ import { parseTypedDecimal } from '@/lib/decimal';
 
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { Row } from './stack';
 
 const DIGIT_WIDTH = 11;
 
@@ -49,7 +50,7 @@ export function Stepper({ label, value, onChangeText, minimum = 1, isInvalid }: 
         variant="accent"
         onPress={() => stepBy(-1)}
       />
-      <View style={{ width: inputWidth }}>
+      <Row style={{ width: inputWidth }}>
         <Input
           label={label}
           value={value}
@@ -59,7 +60,7 @@ export function Stepper({ label, value, onChangeText, minimum = 1, isInvalid }: 
           selectTextOnFocus
           style={styles.input}
         />
-      </View>
+      </Row>
       <IconButton
         label={t('common.increase', { name: label })}
         icon="add"

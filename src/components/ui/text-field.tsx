@@ -13,14 +13,14 @@ const MOVES_TO_NEXT_FIELD: Partial<InputProps> = {
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
+const CLOSES_KEYBOARD: Partial<InputProps> = { returnKeyType: 'done' };
 
-const NUMERIC: Partial<InputProps> = { ...MOVES_TO_NEXT_FIELD, selectTextOnFocus: true, autoCorrect: false };
-const VERBATIM: Partial<InputProps> = { ...MOVES_TO_NEXT_FIELD, autoCapitalize: 'none', autoCorrect: false };
+const NUMERIC: Partial<InputProps> = { selectTextOnFocus: true, autoCorrect: false };
+const VERBATIM: Partial<InputProps> = { autoCapitalize: 'none', autoCorrect: false };
 
 const KEYBOARDS = {
-  text: MOVES_TO_NEXT_FIELD,
-  lastText: { returnKeyType: 'done' },
-  name: { ...MOVES_TO_NEXT_FIELD, autoCapitalize: 'words', autoCorrect: false },
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
   code: VERBATIM,
   email: { ...VERBATIM, keyboardType: 'email-address' },
   phone: { ...VERBATIM, keyboardType: 'phone-pad' },
@@ -30,8 +30,10 @@ const KEYBOARDS = {
 } satisfies Record<string, Partial<InputProps>>;
 
 export interface TextFieldProps extends FieldProps, InputProps {
-  /** Chooses the keyboard and its return key. */
+  /** Chooses the keyboard. */
   kind?: keyof typeof KEYBOARDS;
+  /** The return key closes the keyboard instead of moving to the next field. */
+  isLast?: boolean;
   prefix?: string;
   suffix?: string;
   /** Marks the box when the message is shown elsewhere. */
@@ -40,6 +42,7 @@ export interface TextFieldProps extends FieldProps, InputProps {
 
 export function TextField({
   kind = 'text',
+  isLast,
   label,
   isLabelHidden,
   hint,
@@ -51,12 +54,15 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ isFocused, isInvalid });
+  const isMultiline = kind === 'multiline';
+  const returnKeyProps = isLast ? CLOSES_KEYBOARD : MOVES_TO_NEXT_FIELD;
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View style={[controlStyle, styles.box]}>
         {prefix ? <Text color="secondaryText">{prefix}</Text> : null}
         <Input
           {...KEYBOARDS[kind]}
+          {...(!isMultiline && returnKeyProps)}
           {...props}
           label={label}
           accessibilityHint={error ?? hint}
@@ -68,7 +74,7 @@ export function TextField({
             setIsFocused(false);
             props.onBlur?.(event);
           }}
-          style={kind === 'multiline' && styles.multiline}
+          style={isMultiline && styles.multiline}
         />
         {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
       </View>

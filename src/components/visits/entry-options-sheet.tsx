@@ -31,6 +31,7 @@ export function EntryOptionsSheet({ store, product, onClose }: EntryOptionsSheet
   const { entry } = useVisitRow(store, product);
   const [surplusReason, setSurplusReason] = useState(entry.surplusReason);
   const surplus = calculateSurplus(product, entry);
+  const hasPrice = store.sheet.shop.salesSource === 'counts';
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(createEntryOptionsFormSchema(numberFormat)),
     defaultValues: {
@@ -87,16 +88,18 @@ export function EntryOptionsSheet({ store, product, onClose }: EntryOptionsSheet
           <FormTextField
             control={control}
             name="lostQuantity"
+            isLast={!hasPrice}
             kind="integer"
             placeholder="0"
             label={t('visits.options.lost')}
             hint={t('visits.options.lostHint')}
           />
         </Columns>
-        {store.sheet.shop.salesSource === 'counts' && (
+        {hasPrice && (
           <FormAmountField
             control={control}
             name="unitPrice"
+            isLast
             label={t('visits.options.price')}
             hint={t('visits.options.priceHint', { price: formatMoney(product.sellPrice) })}
           />

@@ -19,7 +19,6 @@ interface QuantityCellProps extends InputProps {
   isInvalid: boolean;
 }
 
-/** iOS's number pad has no return key, so React Native puts one above it for `returnKeyType`. */
 export function QuantityCell({ isInvalid, ...props }: QuantityCellProps) {
   const [isFocused, setIsFocused] = useState(false);
   const { colors } = useTheme();

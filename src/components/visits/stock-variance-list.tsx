@@ -12,8 +12,9 @@ import type { StockVariance } from '@/db/repos/visits/stock-variances';
 import { navigateBack } from '@/hooks/navigation';
 import { useActionRunner } from '@/hooks/use-action-runner';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useUndoMovementsMutation } from '@/hooks/use-movements';
 import { useNotifySaved } from '@/hooks/use-notify-saved';
-import { useSettleVariancesMutation, useUndoSettlementMutation } from '@/hooks/use-visits';
+import { useSettleVariancesMutation } from '@/hooks/use-visits';
 import { sumBy } from '@/lib/collections';
 import type { Shop } from '@/lib/model';
 
@@ -24,7 +25,7 @@ export function StockVarianceList({ shop, variances }: { shop: Shop; variances: 
   const notifySaved = useNotifySaved();
   const { runAction } = useActionRunner();
   const settleVariances = useSettleVariancesMutation();
-  const undoSettlement = useUndoSettlementMutation();
+  const undoSettlement = useUndoMovementsMutation();
   const units = t('common.units', { count: sumBy(variances, ({ quantity }) => quantity) });
   const value = formatMoney(sumBy(variances, ({ quantity, sellPrice }) => quantity * sellPrice));
   const hasVariances = variances.length > 0;
@@ -57,7 +58,7 @@ export function StockVarianceList({ shop, variances }: { shop: Shop; variances: 
       <GroupedList
         items={variances}
         getKey={(variance) => variance.productId}
-        getGroupTitle={() => t('visits.variance.total', { units, value })}
+        getGroupTitle={() => t('shops.stock.summary', { units, value })}
         header={hasVariances && <Notice kind="info" message={t('visits.variance.explanation')} />}
         empty={
           <EmptyState

@@ -45,13 +45,13 @@ export function VisitEditor({ sheet }: { sheet: VisitSheet }) {
   const [query, setQuery] = useState<string | null>(null);
   const [isAddingProducts, setIsAddingProducts] = useState(false);
   /** Why the last tap on Review did not lead on. The next edit clears it. */
-  const [refusal, setRefusal] = useState<{ message: string; rowIndex?: number } | null>(null);
+  const [reviewError, setReviewError] = useState<{ message: string; rowIndex?: number } | null>(null);
 
-  useEffect(() => store.subscribe(() => setRefusal(null)), [store]);
+  useEffect(() => store.subscribe(() => setReviewError(null)), [store]);
   useEffect(() => {
-    if (refusal?.rowIndex !== undefined)
-      void listRef.current?.scrollToIndex({ index: refusal.rowIndex, animated: true });
-  }, [refusal]);
+    if (reviewError?.rowIndex !== undefined)
+      void listRef.current?.scrollToIndex({ index: reviewError.rowIndex, animated: true });
+  }, [reviewError]);
 
   // A search also finds products that are not on the sheet, and typing in one adds it.
   const visibleProducts = query
@@ -66,14 +66,22 @@ export function VisitEditor({ sheet }: { sheet: VisitSheet }) {
     const entries = store.listDraftEntries();
     if (rowIndex >= 0) {
       setQuery(null);
-      setRefusal({ message: t('visits.checkRow', { product: listedProducts[rowIndex]?.name }), rowIndex });
+      setReviewError({
+        message: t('visits.checkRow', { product: listedProducts[rowIndex]?.name }),
+        rowIndex,
+      });
     } else if (entries.every(isEmptyEntry)) {
-      setRefusal({ message: t('visits.errors.emptyVisit') });
+      setReviewError({ message: t('visits.errors.emptyVisit') });
     } else {
       // The review reads the stored draft, so a failed write must stop here.
       await writeDraft(entries);
       router.navigate(`/shops/${sheet.shop.id}/visit-review`);
     }
+  }
+
+  function openProductList(): void {
+    Keyboard.dismiss();
+    setIsAddingProducts(true);
   }
 
   async function discardVisit(): Promise<void> {
@@ -115,7 +123,7 @@ export function VisitEditor({ sheet }: { sheet: VisitSheet }) {
       footer={
         <>
           {hasDraftFailed && <Notice kind="warning" message={t('visits.draftFailed')} />}
-          {refusal && <Notice kind="error" message={refusal.message} />}
+          {reviewError && <Notice kind="error" message={reviewError.message} />}
           <CountTotals store={store} />
           <Button label={t('visits.review.open')} onPress={() => runAction(openReview)} />
         </>
@@ -144,7 +152,7 @@ export function VisitEditor({ sheet }: { sheet: VisitSheet }) {
                 label={t('visits.addProducts')}
                 icon="add"
                 variant="secondary"
-                onPress={() => setIsAddingProducts(true)}
+                onPress={openProductList}
               />
               {listedProducts.length > 0 && (
                 <TextButton

@@ -47,7 +47,13 @@ export function VisitPaymentFields({ control, offers }: VisitPaymentFieldsProps)
         ))}
       </RowGroup>
       {field.value === 'other' && (
-        <FormAmountField control={control} name="amount" label={t('payments.amountReceived')} autoFocus />
+        <FormAmountField
+          control={control}
+          name="amount"
+          label={t('payments.amountReceived')}
+          autoFocus
+          isLast
+        />
       )}
     </Section>
   );

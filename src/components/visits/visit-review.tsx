@@ -43,11 +43,13 @@ export function VisitReview({ sheet }: { sheet: VisitSheet }) {
   const lines = calculateDraftLines(sheet);
   const totals = calculateVisitTotals(lines, sheet.previousRevenues);
   const offers = { visit: totals.sellerShare, full: sheet.receivableBalance + totals.sellerShare };
-  const { control, handleSubmit } = useForm<VisitPaymentFormValues, unknown, VisitPayment>({
+  const { control, handleSubmit, subscribe } = useForm<VisitPaymentFormValues, unknown, VisitPayment>({
     resolver: standardSchemaResolver(createVisitPaymentFormSchema(numberFormat, offers)),
     defaultValues: { choice: 'none', amount: '' },
   });
-  const { submitForm, leaveForm, reportInvalidFields, errorMessage, isSaving } = useFormActions(false);
+  const { submitForm, leaveForm, reportInvalidFields, errorMessage, isSaving } = useFormActions({
+    subscribe,
+  });
 
   async function reloadStaleSheet(error: unknown): Promise<never> {
     if (error instanceof VisitError) await invalidateQueries(['movements']);

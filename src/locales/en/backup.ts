@@ -48,8 +48,6 @@ export default {
   },
   spreadsheets: {
     title: 'Spreadsheets',
-    import: 'Import',
-    importHint: 'Shops, products and sales from a file',
   },
   errors: {
     notABackup:

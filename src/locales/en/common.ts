@@ -10,6 +10,7 @@ export default {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next',
   ok: 'OK',
   save: 'Save',
   edit: 'Edit',

@@ -1,5 +1,4 @@
 export default {
-  settings: 'Settings',
   salesThisMonth: 'Sales this month',
   profit: 'Profit',
   shopsOweYou: 'Shops owe you',

@@ -61,8 +61,6 @@ export default {
     standard: 'Standard price {{price}}',
     reset: 'Use the standard price',
     saved: 'Price saved',
-    emptyTitle: 'No products yet',
     emptyMessage: 'Add a product, then give it a price for this shop.',
-    addProduct: 'Add product',
   },
 };

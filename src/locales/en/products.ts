@@ -15,7 +15,7 @@ export default {
   none: {
     low: {
       title: 'Nothing is running low',
-      message: 'Products appear here when they fall to their low-stock level.',
+      message: 'Products appear here when they fall to their low-stock threshold.',
     },
     archived: {
       title: 'No archived products',
@@ -62,7 +62,7 @@ export default {
     openingOnHand: 'Starting quantity on hand',
     openingOnHandHint: 'What you have now that is not yet in a shop',
     openingOnHandEditHint: 'To add newly made or bought stock, use Adjust on hand',
-    lowStockThreshold: 'Low-stock level',
+    lowStockThreshold: 'Low-stock threshold',
     lowStockThresholdHint: 'Marked as low when the total falls to this',
     notes: 'Notes',
   },

@@ -22,13 +22,6 @@ export default {
     amber: 'Amber',
     green: 'Green',
   },
-  import: 'Import',
-  importHint: 'From a spreadsheet or a shop’s report',
-  export: 'Export',
-  exportHint: 'To a spreadsheet file',
-  backup: 'Backup and restore',
-  lastBackup: 'Last backup: {{date}}',
-  noBackup: 'No backup yet',
   pageNotOpened: 'The page could not be opened',
   version: 'Tallyshelf {{version}}',
   erase: {

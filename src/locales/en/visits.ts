@@ -18,7 +18,6 @@ export default {
   searchPlaceholder: 'Search name or SKU',
   addProducts: 'Add products',
   noOtherProducts: 'You have no other products to add.',
-  onHand: '{{quantity, number}} on hand',
   expected: 'Expected {{quantity, number}}',
   counted: 'Counted {{quantity, number}}',
   notCounted: 'Not counted',
@@ -133,7 +132,6 @@ export default {
     hint: 'Gone from the shelf, and in no report yet',
     explanation:
       'These units left the shelf but are in no sales report yet. They go down as you record the shop’s sales. Settle the rest only once all its reports are in.',
-    total: '{{units}} · {{value}} at selling price',
     quantities: '{{book, number}} on record · {{shelf, number}} on shelf',
     confirmTitle: 'Are all of the shop’s reports in?',
     sale: {

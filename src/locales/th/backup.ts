@@ -44,8 +44,6 @@ export default {
   },
   spreadsheets: {
     title: 'สเปรดชีต',
-    import: 'นำเข้า',
-    importHint: 'ร้านค้า สินค้า และยอดขายจากไฟล์',
   },
   errors: {
     notABackup:

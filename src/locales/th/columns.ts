@@ -8,7 +8,7 @@ export default {
   city: 'เมือง',
   commission: 'ค่าฝากขาย %',
   notes: 'บันทึก',
-  archived: 'เก็บเข้าคลัง',
+  archived: 'เก็บถาวร',
   sku: 'รหัสสินค้า',
   unit: 'หน่วย',
   costPrice: 'ราคาทุน',

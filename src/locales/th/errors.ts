@@ -13,7 +13,7 @@ export default {
   },
   refundExceedsSales: '{{shop}} จะมียอดลูกค้าคืน {{product}} มากกว่ายอดที่ขายไป',
   duplicateSku: '{{product}} ใช้รหัส {{sku}} อยู่แล้ว',
-  recordInUse: '{{name}} มีประวัติรายการแล้ว จึงทำได้เพียงเก็บเข้าคลัง',
+  recordInUse: '{{name}} มีประวัติรายการแล้ว จึงทำได้เพียงเก็บถาวร',
   recordNotFound: 'ไม่มีรายการนี้แล้ว',
   freeLimit: {
     shops: 'แพ็กเกจฟรีมีร้านค้าที่ใช้งานได้ {{limit}} ร้าน',

@@ -1,5 +1,4 @@
 export default {
-  settings: 'ตั้งค่า',
   salesThisMonth: 'ยอดขายเดือนนี้',
   profit: 'กำไร',
   shopsOweYou: 'ยอดค้างรับ',

@@ -14,10 +14,10 @@ export default {
     products: {
       title: 'สินค้า',
       description: 'รายการของคุณเอง หรือจาก Square, Shopify, Loyverse, Etsy',
-      commit_one: 'นำเข้า {{count, number}} รายการ',
-      commit_other: 'นำเข้า {{count, number}} รายการ',
-      done_one: 'นำเข้าแล้ว {{count, number}} รายการ',
-      done_other: 'นำเข้าแล้ว {{count, number}} รายการ',
+      commit_one: 'นำเข้าสินค้า {{count, number}} รายการ',
+      commit_other: 'นำเข้าสินค้า {{count, number}} รายการ',
+      done_one: 'นำเข้าสินค้าแล้ว {{count, number}} รายการ',
+      done_other: 'นำเข้าสินค้าแล้ว {{count, number}} รายการ',
     },
     'opening-stock': {
       title: 'สต็อกฝากขาย',
@@ -82,7 +82,7 @@ export default {
   nothingNew: 'ไม่มีข้อมูลใหม่ให้นำเข้า',
   saveComparison: 'บันทึกว่าตรวจรายงานนี้แล้ว',
   leave: {
-    title: 'ออกจากการนำเข้านี้ไหม',
+    title: 'ออกจากการนำเข้านี้หรือไม่',
     message: 'คอลัมน์และการจับคู่ที่เลือกไว้จะหายไป',
   },
   pages: {
@@ -224,7 +224,7 @@ export default {
     },
     onShelves: 'วางอยู่ที่ร้าน',
     revenue: 'ยอดขาย',
-    commission: 'ค่าฝากขาย',
+    commission: 'ค่าฝากขาย (GP)',
     sellerShare: 'ส่วนของคุณ',
   },
   result: {
@@ -238,7 +238,7 @@ export default {
     paymentNote: 'สำหรับยอดขายที่นำเข้า',
     undo: 'เลิกทำการนำเข้า',
     importAnother: 'นำเข้าไฟล์อื่น',
-    undoTitle: 'เลิกทำการนำเข้านี้ไหม',
+    undoTitle: 'เลิกทำการนำเข้านี้หรือไม่',
     undoMessage: 'ทุกอย่างที่เพิ่มจากการนำเข้านี้จะถูกลบ',
     undoMessageWithUpdates: 'ทุกอย่างที่เพิ่มจากการนำเข้านี้จะถูกลบ ส่วนรายการที่อัปเดตจะคงรายละเอียดใหม่ไว้',
   },

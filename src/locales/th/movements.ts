@@ -66,7 +66,7 @@ export default {
   },
   form: {
     chooseShop: 'เลือกร้านค้า',
-    addProducts: 'เลือกสินค้า',
+    addProducts: 'เพิ่มสินค้า',
     removeLine: 'นำ {{product}} ออก',
     quantityOf: 'จำนวน {{product}}',
     priceOf: 'ราคาต่อหน่วยของ {{product}}',

@@ -61,8 +61,6 @@ export default {
     standard: 'ราคาปกติ {{price}}',
     reset: 'ใช้ราคาปกติ',
     saved: 'บันทึกราคาแล้ว',
-    emptyTitle: 'ยังไม่มีสินค้า',
     emptyMessage: 'เพิ่มสินค้าก่อน แล้วจึงตั้งราคาสำหรับร้านนี้',
-    addProduct: 'เพิ่มสินค้า',
   },
 };

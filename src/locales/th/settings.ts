@@ -22,13 +22,6 @@ export default {
     amber: 'อำพัน',
     green: 'เขียว',
   },
-  import: 'นำเข้า',
-  importHint: 'จากสเปรดชีตหรือรายงานของร้าน',
-  export: 'ส่งออก',
-  exportHint: 'เป็นไฟล์สเปรดชีต',
-  backup: 'สำรองและกู้คืนข้อมูล',
-  lastBackup: 'สำรองล่าสุด: {{date}}',
-  noBackup: 'ยังไม่เคยสำรองข้อมูล',
   pageNotOpened: 'เปิดหน้านี้ไม่ได้',
   version: 'Tallyshelf {{version}}',
   erase: {

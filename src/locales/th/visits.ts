@@ -1,6 +1,6 @@
 export default {
   visit: 'เข้าร้าน',
-  title: 'เข้าร้าน {{shop}}',
+  title: 'เข้าร้าน: {{shop}}',
   start: 'เริ่มเข้าร้าน',
   importSales: 'นำเข้ารายงานการขาย',
   resume: 'นับสต็อกต่อ',
@@ -15,10 +15,9 @@ export default {
   refillSold: 'เติมเท่าที่ขายไป',
   search: 'ค้นหาสินค้า',
   closeSearch: 'แสดงสินค้าทั้งชั้น',
-  searchPlaceholder: 'ค้นหาชื่อหรือ SKU',
+  searchPlaceholder: 'ค้นหาชื่อหรือรหัสสินค้า',
   addProducts: 'เพิ่มสินค้า',
   noOtherProducts: 'ไม่มีสินค้าอื่นให้เพิ่มแล้ว',
-  onHand: 'ในมือ {{quantity, number}}',
   expected: 'ควรมี {{quantity, number}}',
   counted: 'นับได้ {{quantity, number}}',
   notCounted: 'ไม่ได้นับ',
@@ -130,7 +129,6 @@ export default {
     hint: 'ไม่อยู่บนชั้น และยังไม่อยู่ในรายงาน',
     explanation:
       'สินค้าเหล่านี้ไม่อยู่บนชั้นแล้ว แต่ยังไม่อยู่ในรายงานการขาย จำนวนจะลดลงเมื่อบันทึกยอดขายของร้าน ให้ปิดยอดที่เหลือเมื่อได้รายงานครบแล้วเท่านั้น',
-    total: '{{units}} · {{value}} ตามราคาขาย',
     quantities: 'ในบันทึก {{book, number}} · บนชั้น {{shelf, number}}',
     confirmTitle: 'ได้รายงานของร้านครบแล้วใช่หรือไม่',
     sale: {

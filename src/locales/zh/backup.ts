@@ -44,8 +44,6 @@ export default {
   },
   spreadsheets: {
     title: '电子表格',
-    import: '导入',
-    importHint: '从文件导入店铺、商品和销售记录',
   },
   errors: {
     notABackup: '此文件不是 Tallyshelf 备份。请选择通过“立即备份”生成的 ZIP 文件。现有数据未作任何更改。',

@@ -10,6 +10,7 @@ export default {
   close: '关闭',
   cancel: '取消',
   done: '完成',
+  next: '下一项',
   ok: '好',
   save: '保存',
   edit: '编辑',

@@ -1,5 +1,4 @@
 export default {
-  settings: '设置',
   salesThisMonth: '本月销售额',
   profit: '利润',
   shopsOweYou: '待收款',

@@ -14,10 +14,10 @@ export default {
     products: {
       title: '商品',
       description: '自己的清单，或来自 Square、Shopify、Loyverse、Etsy',
-      commit_one: '导入 {{count, number}} 个商品',
-      commit_other: '导入 {{count, number}} 个商品',
-      done_one: '已导入 {{count, number}} 个商品',
-      done_other: '已导入 {{count, number}} 个商品',
+      commit_one: '导入 {{count, number}} 种商品',
+      commit_other: '导入 {{count, number}} 种商品',
+      done_one: '已导入 {{count, number}} 种商品',
+      done_other: '已导入 {{count, number}} 种商品',
     },
     'opening-stock': {
       title: '在店库存',

@@ -66,7 +66,7 @@ export default {
   },
   form: {
     chooseShop: '选择店铺',
-    addProducts: '选择商品',
+    addProducts: '添加商品',
     removeLine: '移除 {{product}}',
     quantityOf: '{{product}} 的数量',
     priceOf: '{{product}} 的单价',

@@ -61,8 +61,6 @@ export default {
     standard: '标准售价 {{price}}',
     reset: '使用标准售价',
     saved: '售价已保存',
-    emptyTitle: '还没有商品',
     emptyMessage: '先添加商品，再设置它在这家店的售价。',
-    addProduct: '添加商品',
   },
 };

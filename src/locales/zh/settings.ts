@@ -22,13 +22,6 @@ export default {
     amber: '琥珀',
     green: '绿色',
   },
-  import: '导入',
-  importHint: '来自表格或店铺的销售报告',
-  export: '导出',
-  exportHint: '保存为表格文件',
-  backup: '备份与恢复',
-  lastBackup: '上次备份：{{date}}',
-  noBackup: '尚未备份',
   pageNotOpened: '无法打开该页面',
   version: 'Tallyshelf {{version}}',
   erase: {

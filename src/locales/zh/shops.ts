@@ -15,7 +15,7 @@ export default {
   noArchivedTitle: '没有已归档的店铺',
   noArchivedMessage: '不再供货的店铺可以归档，历史记录会保留。',
   owes: '待收 {{amount}}',
-  credit: '预收 {{amount}}',
+  credit: '多付 {{amount}}',
   paidUp: '无待收款',
   commissionRate: '抽成 {{percent}}',
   recordHere: '在此店记录',

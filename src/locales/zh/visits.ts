@@ -15,10 +15,9 @@ export default {
   refillSold: '按售出补货',
   search: '搜索商品',
   closeSearch: '显示整个货架',
-  searchPlaceholder: '搜索名称或 SKU',
+  searchPlaceholder: '搜索名称或货号',
   addProducts: '添加商品',
   noOtherProducts: '没有其他可添加的商品。',
-  onHand: '手头 {{quantity, number}}',
   expected: '应有 {{quantity, number}}',
   counted: '实盘 {{quantity, number}}',
   notCounted: '未盘点',
@@ -58,7 +57,7 @@ export default {
     open: '{{product}}的更多选项',
     returned: '退回',
     returnedHint: '请计入实盘数量',
-    lost: '丢失或损坏',
+    lost: '报损',
     lostHint: '不要计入实盘数量',
     price: '本次售价',
     priceHint: '这家店通常售价 {{price}}',
@@ -129,7 +128,6 @@ export default {
     hint: '已不在货架上，报表中也还没有',
     explanation:
       '这些商品已不在货架上，但还没有出现在销售报表中。记录店铺的销售后数量会减少。请在报表全部收齐后再处理剩余部分。',
-    total: '{{units}} · 按售价 {{value}}',
     quantities: '账面 {{book, number}} · 货架 {{shelf, number}}',
     confirmTitle: '店铺的报表都收齐了吗？',
     sale: {

@@ -36,11 +36,7 @@ export default function ShopPricesScreen() {
       subtitle={shop.name}
       toolbar={
         hasProducts && (
-          <SearchField
-            label={t('visits.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label={t('products.search')} value={searchText} onChangeText={setSearchText} />
         )
       }
     >
@@ -73,14 +69,10 @@ export default function ShopPricesScreen() {
           ) : (
             <EmptyState
               icon="pricetags-outline"
-              title={t('payments.prices.emptyTitle')}
+              title={t('products.emptyTitle')}
               message={t('payments.prices.emptyMessage')}
             >
-              <Button
-                label={t('payments.prices.addProduct')}
-                icon="add"
-                onPress={() => router.navigate('/products/new')}
-              />
+              <Button label={t('products.add')} icon="add" onPress={() => router.navigate('/products/new')} />
             </EmptyState>
           )
         }

@@ -56,7 +56,7 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
   const { numberFormat } = useFormatter();
   const saveMovements = useSaveMovements(edited?.id);
   const { confirmDeletion, deleteMovement } = useMovementDeletion();
-  const { control, handleSubmit, setValue, formState } = useForm<
+  const { control, handleSubmit, setValue, subscribe, formState } = useForm<
     MovementFormValues,
     unknown,
     MovementFormOutput
@@ -66,9 +66,10 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
       standardSchemaResolver(createMovementFormSchema(values.type, numberFormat))(values, ...options),
   });
   const context = useLineContext(control, catalog);
-  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions(
-    formState.isDirty,
-  );
+  const { submitForm, leaveForm, reportInvalidFields, isSaving, errorMessage } = useFormActions({
+    hasChanges: formState.isDirty,
+    subscribe,
+  });
 
   function saveForm() {
     return submitForm(
@@ -123,7 +124,7 @@ export function MovementForm({ catalog, initialValues, edited }: MovementFormPro
           label={t('common.note')}
           isLabelHidden
           placeholder={t('common.note')}
-          kind="lastText"
+          isLast
         />
         {edited && (
           <Button

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { ProductChecklist } from '@/components/products/product-checklist';
 import type { Id } from '@/lib/model';
 import { joinParts } from '@/lib/text';
 
@@ -16,10 +14,9 @@ interface ProductPickerProps {
   onClose(pickedIds: Id[]): void;
 }
 
-/** Picks several products at once. Closing it any way keeps what was ticked. */
+/** Offers the products that the form's type and shop allow. */
 export function ProductPicker({ context, excludedIds, onClose }: ProductPickerProps) {
   const { t } = useTranslation();
-  const [pickedIds, setPickedIds] = useState<Id[]>([]);
   // A restock or an adjustment can add stock, so it also offers products that have none.
   const offersEveryProduct = context.type === 'restock' || context.type === 'adjust';
   const offeredProducts = excludeArchived([...context.productsById.values()]).filter(
@@ -37,25 +34,5 @@ export function ProductPicker({ context, excludedIds, onClose }: ProductPickerPr
     return t(context.type === 'refund' ? 'movements.picker.nothingSold' : 'movements.picker.nothingHeld');
   }
 
-  function toggleProduct(id: Id): void {
-    setPickedIds(
-      pickedIds.includes(id) ? pickedIds.filter((pickedId) => pickedId !== id) : [...pickedIds, id],
-    );
-  }
-
-  const closePicker = () => onClose(pickedIds);
-  const doneLabel =
-    pickedIds.length === 0 ? t('common.done') : t('movements.picker.add', { count: pickedIds.length });
-  return (
-    <OptionSheet
-      title={t('movements.picker.title')}
-      role="checkbox"
-      options={options}
-      selectedValues={pickedIds}
-      onPressOption={toggleProduct}
-      onClose={closePicker}
-      emptyMessage={getEmptyMessage()}
-      footer={<Button label={doneLabel} onPress={closePicker} />}
-    />
-  );
+  return <ProductChecklist options={options} emptyMessage={getEmptyMessage()} onClose={onClose} />;
 }
