@@ -187,7 +187,7 @@ describe('a sales report', () => {
   it('offers to add the missing delivery', async () => {
     await pickFile(buildDatedReport(['2027-01-05', 15, 1500]));
     await confirmAmounts();
-    await chooseOption('More left the shop than it held', 'Add the missing stock');
+    await chooseOption('More sold or returned than the shop held', 'Add the missing stock');
     await tap('Import 1 sale');
     expect(await getTotals(app.database)).toMatchObject({ unitsSold: 15, unitsAtShops: 0, unitsOnHand: 5 });
   });

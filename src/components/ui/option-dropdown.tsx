@@ -48,6 +48,7 @@ export function OptionDropdown<Value extends string>(props: OptionDropdownProps<
       )}
       renderItem={(option: Option<Value>) => (
         <OptionRow
+          isInSheet
           option={option}
           isSelected={option.value === value}
           onPress={() => onSelect(option.value)}

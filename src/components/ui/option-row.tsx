@@ -25,6 +25,8 @@ interface OptionRowProps {
   option: Option<unknown>;
   isSelected: boolean;
   role?: 'radio' | 'checkbox';
+  /** Aligns the row with a sheet's title instead of with a card's other rows. */
+  isInSheet?: boolean;
   onPress(): void;
 }
 
@@ -34,7 +36,7 @@ const SELECTION_ICONS = {
 } as const;
 
 /** One choice, in a picker or a RowGroup. */
-export function OptionRow({ option, isSelected, role = 'radio', onPress }: OptionRowProps) {
+export function OptionRow({ option, isSelected, role = 'radio', isInSheet, onPress }: OptionRowProps) {
   const { colors } = useTheme();
   const { label, description, icon, tone, badge } = option;
   return (
@@ -43,7 +45,7 @@ export function OptionRow({ option, isSelected, role = 'radio', onPress }: Optio
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isInSheet && styles.inSheet]}
     >
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
@@ -69,11 +71,12 @@ export function OptionRow({ option, isSelected, role = 'radio', onPress }: Optio
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
+  inSheet: { paddingHorizontal: SPACING.lg },
   text: { flex: 1, gap: 2 },
 });

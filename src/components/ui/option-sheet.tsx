@@ -26,6 +26,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
     const isSelected = selectedValues.includes(option.value);
     return (
       <OptionRow
+        isInSheet
         key={key}
         option={option}
         role={role}

@@ -122,7 +122,7 @@ export default {
     periodHint: 'This report has no dates of its own',
     invalidRows_one: '{{count, number}} row cannot be read',
     invalidRows_other: '{{count, number}} rows cannot be read',
-    missingAtShop: 'More left the shop than it held',
+    missingAtShop: 'More sold or returned than the shop held',
     missingOnHand: 'More was used than you had on hand',
     missingUnits_one: '{{count, number}} unit is missing from your records',
     missingUnits_other: '{{count, number}} units are missing from your records',
