@@ -45,7 +45,7 @@ export default {
     adjustmentAmount: 'ปรับยอดค้างรับ',
   },
   title: 'ส่งออก',
-  subtitle: 'ไฟล์ CSV สำหรับสเปรดชีต',
+  subtitle: 'เป็นไฟล์สำหรับสเปรดชีต',
   action: 'ส่งออกเป็น CSV',
   writing: 'กำลังสร้างไฟล์…',
   snapshotDate: 'สต็อก ณ สิ้นวันที่',
