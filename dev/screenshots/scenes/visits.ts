@@ -25,6 +25,8 @@ async function saveVisit(app: PreviewApp): Promise<void> {
   await reviewVisit(app);
   await app.page.getByRole('radio').nth(1).click();
   await app.tap(app.t('visits.review.save'));
+  await app.waitForText(app.t('visits.saved'));
+  await app.waitUntilLoaded();
 }
 
 const countLargestAmounts = (app: PreviewApp) => fillCells(app, ['100000', '1', '0']);

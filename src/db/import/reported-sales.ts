@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@/lib/collections';
 import type { ReportedSale } from '@/lib/import/plan';
-import type { RecordedSales, ReportedUnits, UnreportedUnits } from '@/lib/import/stored-records';
+import type { RecordedSales, ReportedUnits, RecordedUnits } from '@/lib/import/stored-records';
 import type { DateRange, Id, IsoDate } from '@/lib/model';
 import type { ProgressCallback } from '@/lib/progress';
 
@@ -10,12 +10,11 @@ import { insertRows, ROWS_PER_INSERT } from '../sql';
 const SELECT_UNREPORTED_UNITS = `
   SELECT CAST(movements.id AS TEXT) AS movementId, type, CAST(product_id AS TEXT) AS productId,
     quantity - (SELECT coalesce(sum(unit_count), 0) FROM reported_sales
-      WHERE movement_id = movements.id AND parent_id IS NULL) AS availableUnits,
-    iif(batches.source IN ('visit', 'variance'), date, ?) AS latestSaleDate
+      WHERE movement_id = movements.id AND parent_id IS NULL) AS availableUnits
   FROM movements CROSS JOIN batches ON batches.id = movements.batch_id
   WHERE shop_id = ? AND +type IN ('sale', 'refund') AND date BETWEEN ? AND ?
-    AND date <= latestSaleDate AND availableUnits > 0
-  ORDER BY latestSaleDate, date, movements.id`;
+    AND (date <= ? OR batches.source IN ('visit', 'variance')) AND availableUnits > 0
+  ORDER BY date, movements.id`;
 
 const SELECT_REPORTED_UNITS = `
   SELECT CAST(id AS TEXT) AS id, CAST(movement_id AS TEXT) AS movementId, type,
@@ -59,11 +58,11 @@ export async function getRecordedSales(
     [shopId, to],
   );
   return {
-    unreported: await executor.getAll<UnreportedUnits>(SELECT_UNREPORTED_UNITS, [
-      to,
+    unreported: await executor.getAll<RecordedUnits>(SELECT_UNREPORTED_UNITS, [
       shopId,
       from,
       nextVisitDate ?? to,
+      to,
     ]),
     reported: await listReportedUnits(executor, shopId, { from, to }, onProgress),
   };

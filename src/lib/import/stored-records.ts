@@ -26,17 +26,12 @@ export interface StoredStockLevel extends StockKey {
 }
 
 /** Recorded units of one movement that a sales report may list too. */
-interface RecordedUnits {
+export interface RecordedUnits {
   movementId: Id;
   type: 'sale' | 'refund';
   productId: Id;
   /** The units that no more precisely dated report has listed. */
   availableUnits: number;
-}
-
-export interface UnreportedUnits extends RecordedUnits {
-  /** A visit's date, since its count includes no later sale. For any other sale, the period's last day. */
-  latestSaleDate: IsoDate;
 }
 
 /** Units that an earlier report listed. */
@@ -49,7 +44,7 @@ export interface ReportedUnits extends RecordedUnits, DateRange {
 
 export interface RecordedSales {
   /** Entered by hand in the period, or booked by a visit up to the first one after it. */
-  unreported: UnreportedUnits[];
+  unreported: RecordedUnits[];
   /** Listed by reports that overlap the period. */
   reported: ReportedUnits[];
 }

@@ -148,10 +148,10 @@ describe('sales that are already recorded', () => {
     expect(await getUnitsSold()).toBe(10);
   });
 
-  it('does not let a visit cover a row that is dated after it', async () => {
+  it('compares a visit in the middle of the period with all of the rows', async () => {
     await bookVisit('2027-01-10', 5);
     await importReport(THREE_AND_THREE);
-    expect(await getUnitsSold()).toBe(8);
+    expect(await getUnitsSold()).toBe(6);
   });
 
   it('lets a visit cover a row of its own day', async () => {
@@ -160,7 +160,7 @@ describe('sales that are already recorded', () => {
     expect(await getUnitsSold()).toBe(6);
   });
 
-  it('keeps a sale entered by hand for the rows that a visit cannot cover', async () => {
+  it('compares the rows with a sale entered by hand and a visit together', async () => {
     await addMovements(database, { type: 'sale', ...shelf, quantity: 3, date: '2027-01-06' });
     await bookVisit('2027-01-10', 3, 47);
     await importReport(THREE_AND_THREE);

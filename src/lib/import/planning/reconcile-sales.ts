@@ -3,7 +3,7 @@ import type { DateRange, Id, MinorUnits } from '../../model';
 import type { ProgressCallback } from '../../progress';
 import { forEachInChunks } from '../chunks';
 import type { ReportedSale } from '../plan';
-import type { RecordedSales, ReportedUnits, UnreportedUnits } from '../stored-records';
+import type { RecordedSales, ReportedUnits, RecordedUnits } from '../stored-records';
 import type { ReportRow } from './report-rows';
 
 /** A row's units that are neither recorded nor new are duplicates. */
@@ -14,7 +14,7 @@ export interface Reconciliation {
   links: ReportedSale[];
 }
 
-type Candidate = UnreportedUnits | ReportedUnits;
+type Candidate = RecordedUnits | ReportedUnits;
 
 function isReported(candidate: Candidate): candidate is ReportedUnits {
   return 'id' in candidate;
@@ -24,10 +24,8 @@ function containsRange(outer: DateRange, inner: DateRange): boolean {
   return outer.from <= inner.from && inner.to <= outer.to;
 }
 
-function canHaveSoldIn(candidate: Candidate, { from, to }: DateRange): boolean {
-  return isReported(candidate)
-    ? from <= candidate.to && candidate.from <= to
-    : from <= candidate.latestSaleDate;
+function overlapsRange(first: DateRange, second: DateRange): boolean {
+  return first.from <= second.to && second.from <= first.to;
 }
 
 function serializeProductKey({ type, productId }: { type: string; productId: Id }): string {
@@ -102,7 +100,7 @@ function claimUnits(row: ReportRow, maxUnits: number, candidates: readonly Candi
     if (recordedUnits === maxUnits) break;
     const parent = isReported(candidate) ? candidate : null;
     const unitCount = Math.min(candidate.availableUnits, maxUnits - recordedUnits);
-    if (unitCount <= 0 || !canHaveSoldIn(candidate, { from, to })) continue;
+    if (unitCount <= 0 || (parent && !overlapsRange(parent, { from, to }))) continue;
     candidate.availableUnits -= unitCount;
     recordedUnits += unitCount;
 
