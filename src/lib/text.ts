@@ -1,4 +1,6 @@
 const THAI_LEADING_VOWEL = /([\u0E40-\u0E44])([\u0E01-\u0E2E])/g;
+/** Most Thai shop names start with this word for shop, which would give them all one initial. */
+const THAI_SHOP_PREFIX = /^ร้าน(?=.)/;
 const LATIN_ACCENTS_AND_THAI_TONE_MARKS = /[\u0300-\u036F\u0E47-\u0E4C]/g;
 
 /** Returns the stored form of text: trimmed NFC. NUL is removed because SQLite's text functions stop at it. */
@@ -47,7 +49,7 @@ export function joinParts(parts: readonly (string | null | undefined | false)[],
 
 /** Returns up to two letters for an avatar: one for each Latin word, or the first letter of another script. */
 export function getInitials(name: string): string {
-  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}']*/gu) ?? [name];
+  const words = name.replace(THAI_SHOP_PREFIX, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}']*/gu) ?? [name];
   const [first = '', second = ''] = words.map((word) => Array.from(toSortKey(word))[0] ?? '');
   return (/^[a-z\d]{2}$/.test(first + second) ? first + second : first).toUpperCase();
 }

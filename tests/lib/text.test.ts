@@ -29,6 +29,7 @@ test.each([
 test.each([
   ['Juniper & Co', 'JC'],
   ['เทียนหอม', 'ท'],
+  ['ร้านป้าแดง', 'ป'],
   ['香薰 蜡烛', '香'],
   ['🕯️', '🕯'],
 ])('the initials of %s are %s', (name, initials) => {
