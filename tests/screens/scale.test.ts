@@ -19,6 +19,7 @@ jest.mock('react-hook-form', () => {
   };
 });
 
+const SEED_TIMEOUT_MS = 900_000;
 const MAX_MOUNTED_ROWS = 40;
 const RESTOCK_FORM = '/movements/new?type=restock&shopId=1';
 const SALE_FORM = '/movements/new?type=sale&shopId=1';
@@ -27,7 +28,7 @@ let app;
 
 beforeAll(async () => {
   await seedDatabase(await openTestDatabase(driver), 'large', 1, WRITE_CONTEXT);
-});
+}, SEED_TIMEOUT_MS);
 
 beforeEach(async () => {
   app = await createTestApp({ driver, isPremium: true });
