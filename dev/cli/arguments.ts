@@ -14,7 +14,8 @@ export const USAGE = `Usage: npm run --silent cli -- --database FILE COMMAND
 
 ANSWERS:
   --date-order dmy|mdy|ymd   --decimal-separator .|,   --encoding LABEL
-  --amount-type unit-price|line-total|payout           --skip-invalid`;
+  --amount-type unit-price|line-total|payout           --current-prices
+  --skip-invalid`;
 
 /** A failure whose message is ready to print. */
 export class CliError extends Error {}
@@ -32,6 +33,7 @@ export function parseArguments(argumentList: readonly string[]) {
       'decimal-separator': { type: 'string' },
       encoding: { type: 'string' },
       'amount-type': { type: 'string' },
+      'current-prices': { type: 'boolean' },
       'skip-invalid': { type: 'boolean' },
       help: { type: 'boolean' },
     },

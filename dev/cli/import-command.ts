@@ -26,6 +26,7 @@ function parseAnswers(options: CliOptions): ImportAnswers {
     dateOrder: parseChoice('--date-order', options['date-order'], DATE_ORDERS),
     decimalSeparator: parseChoice('--decimal-separator', options['decimal-separator'], ['.', ',']),
     amountType: parseChoice('--amount-type', options['amount-type'], AMOUNT_TYPES) ?? 'from-header',
+    columns: options['current-prices'] ? { amount: [], unitPrice: [], discount: [] } : undefined,
     skipInvalid: options['skip-invalid'],
     skipUnmatched: options['skip-invalid'],
   };

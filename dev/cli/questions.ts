@@ -7,6 +7,7 @@ import type { Currency } from '@/lib/settings';
 
 const MAX_LINES = 30;
 const MAX_ROW_NUMBERS = 10;
+const PRICE_HINT = 'Rename the column that holds it, or pass --current-prices if none does.';
 const SKIP_HINT =
   'Nothing was imported. Correct the rows below, or pass --skip-invalid to import the others.';
 
@@ -30,7 +31,11 @@ function describeQuestion(
       const { headers, headerRowIndex, ambiguousFields } = plan.layout;
       const subject = ambiguousFields.includes(question.field) ? 'Several columns are' : 'No column is';
       const headerRow = `Row ${headerRowIndex + 1} has the headers: ${headers.join(', ')}`;
-      return [`${subject} recognized as "${translateField(question.field, t)}". ${headerRow}`];
+      const isPriceField = question.field === 'amount' || question.field === 'unitPrice';
+      return [
+        `${subject} recognized as "${translateField(question.field, t)}". ${headerRow}`,
+        ...(isPriceField ? [PRICE_HINT] : []),
+      ];
     }
     case 'dateOrder':
       return [

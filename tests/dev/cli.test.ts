@@ -96,6 +96,7 @@ describe('import', () => {
     [['--decimal-separator', ','], buildDatedReport(['2027-01-05', 1, '1.250']), 125000],
     [['--encoding', 'windows-874'], THAI_REPORT, 2400],
     [['--from', '2026-12-01', '--to', '2026-12-31'], buildSummaryReport(2, 48), 4800],
+    [['--current-prices'], 'Date,Product,Quantity,Shelf\n2027-01-05,Fig candle,1,7', 2400],
     [
       ['--skip-invalid'],
       `${buildDatedReport(['2027-01-05', 1, 24], ['2027-01-05', 'x', 5])}\n2027-01-05,Ring,1,9`,

@@ -46,7 +46,7 @@ export interface ImportAnswers {
 
 /** How a shop's last sales report was read. */
 export interface ImportProfile {
-  /** Header keys by field, since a shop may reorder its columns. */
+  /** Header keys by field, since a shop may reorder its columns. `ignored` lists the unmapped columns. */
   headerKeys: Record<string, string[]>;
   amountType: AmountType;
   dateOrder: DateOrder | null;

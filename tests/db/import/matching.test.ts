@@ -122,6 +122,18 @@ describe('what is remembered per shop', () => {
     expect(plan.questions).toEqual([{ type: 'amountType' }]);
   });
 
+  it('remembers that a column holds no amounts', async () => {
+    await importReport('Item,Sold,Shelf\nFig candle,1,7', { columns: { amount: [] }, period: DECEMBER });
+    const plan = await previewReport('Item,Sold,Shelf\nFig candle,2,7', { period: JANUARY });
+    expect(plan.questions).toEqual([]);
+  });
+
+  it('reads an amount column that the previous report did not have', async () => {
+    await importReport('Item,Sold,Shelf\nFig candle,1,7', { columns: { amount: [] }, period: DECEMBER });
+    const plan = await previewReport('Item,Sold,Shelf,Amount\nFig candle,2,7,48', { period: JANUARY });
+    expect(plan.totals.revenue).toBe(4800);
+  });
+
   it('remembers the date order', async () => {
     await importReport(buildDatedReport(['12/25/2026', 1, 70]));
     const plan = await previewReport(buildDatedReport(['01/03/2027', 1, 70]));

@@ -163,11 +163,25 @@ describe('amounts', () => {
     expect((await getTotals(database)).revenue).toBe(20000);
   });
 
-  it.each(['48.00', '47.5', '1,250.00', '$48'])(
+  it.each(['48.00', '47.5', '1,250.00', '$48', '48', '1,250', '๔๘'])(
     'asks for the amount column when %s is under an unknown header',
     async (amount) => {
       const plan = await previewReport(`Item,Sold,Takings\nFig candle,2,"${amount}"`, { period: DECEMBER });
       expect(plan.questions).toEqual([{ type: 'column', field: 'amount' }]);
+    },
+  );
+
+  it('asks for the amount column when its first value is far down the file', async () => {
+    const content = `Item,Sold,Takings\n${'Fig candle,1,\n'.repeat(40)}Fig candle,2,48`;
+    const plan = await previewReport(content, { period: DECEMBER });
+    expect(plan.questions).toEqual([{ type: 'column', field: 'amount' }]);
+  });
+
+  it.each(['No.', 'Order ID', 'Stock left', 'Damaged (pcs)', 'คงเหลือ', '序号'])(
+    'does not take whole numbers under %s for amounts',
+    async (header) => {
+      const plan = await previewReport(`Item,Sold,${header}\nFig candle,2,48`, { period: DECEMBER });
+      expect(plan.questions).toEqual([]);
     },
   );
 

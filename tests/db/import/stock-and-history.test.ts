@@ -121,8 +121,8 @@ describe('movement history', () => {
     expect(listSkipReasons(plan)).toEqual([[2, 'ambiguousPercent']]);
   });
 
-  it('asks for the price column when money is under an unknown header', async () => {
-    const content = `Date,Type,Shop,Product,Quantity,Sold for\n${RESTOCK}\n2026-11-03,Sale,Harbor Books,Fig candle,1,7.50`;
+  it.each(['7.50', '7'])('asks for the price column when %s is under an unknown header', async (price) => {
+    const content = `Date,Type,Shop,Product,Quantity,Sold for\n${RESTOCK}\n2026-11-03,Sale,Harbor Books,Fig candle,1,${price}`;
     const plan = await previewImport(database, 'movements', content);
     expect(plan.questions).toEqual([{ type: 'column', field: 'unitPrice' }]);
   });

@@ -102,10 +102,14 @@ export function collectSeparatorEvidence(cells: Iterable<Cell>, options: Evidenc
   return { separators, example: separators.size === 0 ? example : null };
 }
 
+export function isNumberCell(cell: Cell): boolean {
+  const { digits } = splitNumber(String(cell), 'amount');
+  return canParseWith(digits, '.') || canParseWith(digits, ',');
+}
+
 /** Whether a cell can only be money: it has a currency, or one or two decimals. */
 export function isMoneyCell(cell: Cell): boolean {
   const text = String(cell);
-  const { digits } = splitNumber(text, 'amount');
-  if (!canParseWith(digits, '.') && !canParseWith(digits, ',')) return false;
-  return /[.,]\d\d?$/.test(digits) || UNITS.amount.test(text);
+  const hasMinorUnits = /[.,]\d\d?$/.test(splitNumber(text, 'amount').digits);
+  return isNumberCell(cell) && (hasMinorUnits || UNITS.amount.test(text));
 }

@@ -1,12 +1,9 @@
 import { memoize } from '../../memoize';
 import { toHeaderKey } from '../columns/header-key';
-import { isMoneyHeader } from '../columns/header-meanings';
 import type { TableLayout } from '../columns/layout';
 import { type Cell, isFilledCell } from '../files/sheet';
-import { HEADER_SEARCH_ROWS } from '../limits';
 import type { SkippedRow } from '../plan';
 import { isTotalLabel } from './keywords';
-import { isMoneyCell } from './numbers';
 
 export interface TableRow {
   /** As a spreadsheet shows it. */
@@ -64,14 +61,4 @@ export function createRowClassifier(
     }
     return null;
   };
-}
-
-/** Current prices must not replace amounts whose header is not recognized. */
-export function hasUnmappedMoney(rows: readonly TableRow[], { mapping, headerKeys }: TableLayout): boolean {
-  const mappedIndexes = Object.values(mapping).flat();
-  const isUnmappedMoney = (cell: Cell, index: number) =>
-    isFilledCell(cell) &&
-    !mappedIndexes.includes(index) &&
-    (isMoneyCell(cell) || isMoneyHeader(headerKeys[index] ?? ''));
-  return rows.slice(0, HEADER_SEARCH_ROWS).some(({ cells }) => cells.some(isUnmappedMoney));
 }

@@ -39,6 +39,14 @@ export const PAYOUT =
   'after commission|earnings|ยอดโอน|ยอดจ่าย|ยอดหลังหักค่าฝากขาย|ยอดหลังหัก gp|结算金额|应付金额|应结金额';
 export const LINE_TOTAL = `${NET_AMOUNT}|${PLAIN_AMOUNT}|${GROSS_AMOUNT}`;
 
+/** Columns of numbers that no import reads as money: counts, positions, identifiers and parts of a date. */
+export const COUNT_OR_IDENTIFIER =
+  `${QUANTITY}|${SOLD_QUANTITY}|${STOCK}|` +
+  'opening|opening stock|closing|closing stock|left|stock left|remaining|on shelf|delivered|returned|' +
+  '#|no|number|row|line|id|order|receipt|invoice|ref|reference|barcode|upc|ean|isbn|phone|size|year|month|week|' +
+  'ยกมา|เหลือ|ส่ง|คืน|ลำดับ|ลำดับที่|ที่|เลขที่|เลขที่ใบเสร็จ|บาร์โค้ด|ปี|เดือน|' +
+  '期初|期末|剩余|结存|序号|编号|单号|订单号|条码|年|月';
+
 const ALIASES: Record<Field, string> = {
   name: PRODUCT,
   contact: 'contact name|contact person|owner|ชื่อผู้ติดต่อ|负责人',

@@ -1,10 +1,18 @@
 import type { AmountType } from '../answers';
 import { type Field, QUANTITY_FIELDS } from './fields';
-import { GROSS_AMOUNT, LINE_TOTAL, NET_AMOUNT, PAYOUT, UNIT_PRICE } from './header-aliases';
+import {
+  COUNT_OR_IDENTIFIER,
+  GROSS_AMOUNT,
+  LINE_TOTAL,
+  NET_AMOUNT,
+  PAYOUT,
+  UNIT_PRICE,
+} from './header-aliases';
 import { getHeaderUnit, removeHeaderUnit, toHeaderKeys } from './header-key';
 
 const MONEY_UNIT = /[$€£¥฿元]|บาท|\b(baht|thb|usd|eur|gbp|cny|rmb)\b/;
 const COUNT_UNIT = /^.(pcs?|pieces|units|items|qty|ชิ้น|件|个).$/;
+const DOCUMENT_NUMBER = /^(order|receipt|invoice|transaction|ticket|customer|product|item)(#|no|number|id)$/;
 const PER_UNIT = /each|per(unit|item|piece)|ต่อ(ชิ้น|หน่วย)|每/;
 const FOR_ALL_UNITS = /^.(total|รวม|合计).$/;
 const AFTER_COMMISSION = /(after|less|netof)commission|payout|หัก(gp|ค่าฝากขาย|ค่าคอม)|扣除?(佣金|抽成)/;
@@ -39,6 +47,14 @@ export function isUnitPriceHeader(headerKey: string): boolean {
 /** Whether the header alone shows that its column holds money, which whole amounts do not. */
 export function isMoneyHeader(headerKey: string): boolean {
   return MONEY_UNIT.test(getHeaderUnit(headerKey)) || inferAmountType(headerKey) === 'payout';
+}
+
+export function isCountOrIdentifierHeader(headerKey: string): boolean {
+  return (
+    isListedIn(COUNT_OR_IDENTIFIER, headerKey) ||
+    DOCUMENT_NUMBER.test(headerKey) ||
+    COUNT_UNIT.test(getHeaderUnit(headerKey))
+  );
 }
 
 export function isNetAmountHeader(headerKey: string): boolean {

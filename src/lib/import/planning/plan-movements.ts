@@ -1,5 +1,5 @@
 import { hasUnitPrice } from '../../model';
-import { hasUnmappedMoney } from '../cells/table-rows';
+import { hasUnmappedMoney } from '../cells/unmapped-money';
 import { forEachInChunks } from '../chunks';
 import type { PlannedChanges } from '../plan';
 import { findDuplicateEntries } from './history-duplicates';

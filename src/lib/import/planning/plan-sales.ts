@@ -4,7 +4,7 @@ import { groupBy, sumBy } from '../../collections';
 import { ImportError, RecordNotFoundError } from '../../errors';
 import type { DateRange, MovementInput, Shop } from '../../model';
 import { getRememberedAmountType } from '../cells/cell-format';
-import { hasUnmappedMoney } from '../cells/table-rows';
+import { hasUnmappedMoney } from '../cells/unmapped-money';
 import { forEachInChunks, mapInChunks } from '../chunks';
 import { isMapped } from '../columns/fields';
 import type { PlannedChanges, ReportedSale, SalesComparison } from '../plan';
