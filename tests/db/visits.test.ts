@@ -1,4 +1,5 @@
 import { getMovementPage } from '@/db/repos/movement-history';
+import { updateMovement } from '@/db/repos/movements';
 import { updateProduct } from '@/db/repos/products';
 import { getReceivableBalance } from '@/db/repos/receivable-balances';
 import { setShopPrice } from '@/db/repos/shop-prices';
@@ -12,6 +13,7 @@ import { createEmptyEntry } from '@/lib/visits/model';
 import { openNodeDriver } from '../../dev/node/sqlite-driver';
 import {
   addMovements,
+  addShop,
   addStockedShelf,
   dumpDatabase,
   getOnHandQuantity,
@@ -167,6 +169,24 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
       await undo(await visit({ countedQuantity, surplusReason: 'miscount' }));
       expect(await listOfType('sale')).toMatchObject([
         { batchId, quantity: 4, unitPrice: 9000, unitCost: 5000, date: '2027-01-14' },
+      ]);
+    });
+
+    it('returns corrected units to the visited shop after their sale was moved to another', async () => {
+      const shopId = await addShop(database, { name: 'Shop B', commissionBasisPoints: 3000 });
+      await addMovements(database, { type: 'restock', ...shelf, shopId, quantity: 5 });
+      await visit({ countedQuantity: 6, today: '2027-01-14' });
+      const id = await visit({ countedQuantity: 7, surplusReason: 'miscount' });
+      const [sale] = await listOfType('sale');
+      await runWrite(database, (transaction, context) =>
+        updateMovement(transaction, { id: sale.id, changes: { shopId } }, context),
+      );
+
+      await undo(id);
+
+      expect(await listOfType('sale')).toMatchObject([
+        { shopId: shelf.shopId, quantity: 1 },
+        { shopId, quantity: 3 },
       ]);
     });
 

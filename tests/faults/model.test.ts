@@ -1,3 +1,4 @@
+import { getOldestUnpaidDates } from '@/db/repos/oldest-unpaid';
 import { getReceivableBalances } from '@/db/repos/receivable-balances';
 import { getReport } from '@/db/repos/reports';
 import { listProductStock, listStockAtShop } from '@/db/repos/stock';
@@ -6,17 +7,22 @@ import { AppError } from '@/lib/errors';
 import { openNodeDriver } from '../../dev/node/sqlite-driver';
 import { createRandom } from '../../dev/random';
 import { openTestDatabase, runWrite } from '../support/test-database';
+import { assignMovementIds } from './model/batches';
 import * as catalog from './model/catalog-operations';
 import { generateDate } from './model/generators';
-import * as history from './model/history-operations';
+import * as imports from './model/import-operations';
 import {
   createLedger,
   getBalance,
+  getOldestUnpaidDate,
   getOnHandQuantity,
   getReportTotals,
   getShelfQuantity,
   isValidLedger,
 } from './model/ledger';
+import * as movements from './model/movement-operations';
+import * as payments from './model/payment-operations';
+import * as visits from './model/visit-operations';
 import { IS_STRESS_RUN, SEED, TIMEOUT_MS } from './run-size';
 
 const OPERATIONS_PER_DATABASE = 200;
@@ -30,15 +36,18 @@ const WEIGHTED_OPERATIONS = [
   [catalog.removeProduct, 1],
   [catalog.editShopPrice, 2],
   [catalog.changeDecimals, 3],
-  [history.recordLines, 40],
-  [history.editMovement, 12],
-  [history.removeMovement, 5],
-  [history.undoBatch, 6],
-  [history.visitShop, 10],
-  [history.addPayment, 5],
-  [history.editPayment, 2],
-  [history.removePayment, 1],
-  [history.importHistory, 8],
+  [movements.recordLines, 40],
+  [movements.editMovement, 12],
+  [movements.removeMovement, 5],
+  [movements.undoBatch, 6],
+  [visits.visitShop, 12],
+  [visits.correctMiscount, 4],
+  [visits.settleVariances, 4],
+  [payments.addPayment, 5],
+  [payments.editPayment, 2],
+  [payments.removePayment, 1],
+  [imports.importHistory, 8],
+  [imports.importReport, 6],
 ].flatMap(([operation, weight]) => Array(weight).fill(operation));
 
 function copyLedger({ decimals, shopPrices, ...lists }) {
@@ -64,12 +73,13 @@ async function applyOperation(state, operation) {
   });
   if (error !== null) return false;
   state.ledger = candidate.ledger;
-  await history.assignMovementIds(state);
+  await assignMovementIds(state);
   return true;
 }
 
 async function readAppFigures({ database, ledger }, range) {
   const balances = await getReceivableBalances(database);
+  const oldestUnpaidDates = await getOldestUnpaidDates(database, balances);
   const shelves = (await Promise.all(ledger.shops.map((shop) => listStockAtShop(database, shop.id)))).flat();
   const findShelf = (shop, product) =>
     shelves.find(({ shopId, productId }) => shopId === shop.id && productId === product.id);
@@ -81,6 +91,7 @@ async function readAppFigures({ database, ledger }, range) {
       ledger.products.map((product) => findShelf(shop, product)?.quantity ?? 0),
     ),
     balances: ledger.shops.map((shop) => balances.get(shop.id) ?? 0),
+    oldestUnpaidDates: ledger.shops.map((shop) => oldestUnpaidDates.get(shop.id) ?? null),
     report: (await getReport(database, range)).totals,
   };
 }
@@ -94,6 +105,7 @@ function calculateModelFigures({ ledger }, range) {
       ledger.products.map((product) => getShelfQuantity(ledger, shop.id, product.id)),
     ),
     balances: ledger.shops.map((shop) => getBalance(ledger, shop.id)),
+    oldestUnpaidDates: ledger.shops.map((shop) => getOldestUnpaidDate(ledger, shop.id)),
     report: getReportTotals(ledger, range),
   };
 }

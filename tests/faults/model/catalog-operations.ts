@@ -3,7 +3,7 @@ import { createProduct, deleteProduct, updateProduct } from '@/db/repos/products
 import { setShopPrice } from '@/db/repos/shop-prices';
 import { createShop, updateShop } from '@/db/repos/shops';
 
-import { buildProduct, buildShop } from '../../support/test-database';
+import { buildProduct, buildShop, TODAY } from '../../support/test-database';
 import { generateAmount } from './generators';
 import { getBalance, roundQuotient } from './ledger';
 
@@ -59,6 +59,7 @@ export function removeProduct({ random, ledger }) {
   if (ledger.products.length === 1) return null;
   const { id } = random.pickItem(ledger.products);
   ledger.products = ledger.products.filter((product) => product.id !== id);
+  ledger.corrections = ledger.corrections.filter(({ productId }) => productId !== id);
   for (const shop of ledger.shops) delete ledger.shopPrices[`${shop.id}:${id}`];
   return {
     isRefused: ledger.movements.some((movement) => movement.productId === id),
@@ -98,7 +99,9 @@ export function changeDecimals({ random, ledger }) {
     }
   }
   ledger.products.forEach((product) => rescaleFields(product, ['costPrice', 'sellPrice']));
-  ledger.movements.forEach((movement) => rescaleFields(movement, ['unitPrice', 'unitCost']));
+  [...ledger.movements, ...ledger.corrections].forEach((movement) =>
+    rescaleFields(movement, ['unitPrice', 'unitCost']),
+  );
   ledger.payments.forEach((payment) => rescaleFields(payment, ['amount']));
   rescaleFields(ledger.shopPrices, Object.keys(ledger.shopPrices));
   for (const [shopId, balance] of expectedBalances) {
@@ -106,6 +109,7 @@ export function changeDecimals({ random, ledger }) {
       shopId,
       kind: 'adjustment',
       amount: balance - getBalance(ledger, shopId),
+      date: TODAY,
       isRounding: true,
     });
   }

@@ -1,15 +1,24 @@
 // A deliberately simple model of the books. It shares no code with the app.
 
 export function createLedger() {
-  return { decimals: 2, shops: [], products: [], shopPrices: {}, movements: [], payments: [], batches: [] };
+  return {
+    decimals: 2,
+    shops: [],
+    products: [],
+    shopPrices: {},
+    movements: [],
+    payments: [],
+    batches: [],
+    corrections: [],
+  };
 }
 
-function sumOf(rows, getValue) {
+function sumBy(rows, getValue) {
   return rows.reduce((total, row) => total + getValue(row), 0);
 }
 
 function sumQuantity(movements, ...types) {
-  return sumOf(movements, (movement) => (types.includes(movement.type) ? movement.quantity : 0));
+  return sumBy(movements, (movement) => (types.includes(movement.type) ? movement.quantity : 0));
 }
 
 function listShelfMovements(ledger, shopId, productId) {
@@ -18,9 +27,12 @@ function listShelfMovements(ledger, shopId, productId) {
   );
 }
 
-export function getShelfQuantity(ledger, shopId, productId) {
-  const movements = listShelfMovements(ledger, shopId, productId);
+export function getShelfChange(movements) {
   return sumQuantity(movements, 'restock', 'refund') - sumQuantity(movements, 'sale', 'return', 'loss');
+}
+
+export function getShelfQuantity(ledger, shopId, productId) {
+  return getShelfChange(listShelfMovements(ledger, shopId, productId));
 }
 
 export function getOnHandQuantity(ledger, product) {
@@ -54,7 +66,7 @@ function getShopSales(ledger, shopId, { from, to }) {
     (movement) => movement.shopId === shopId && movement.date >= from && movement.date <= to,
   );
   const sumNetSales = (getUnitValue) =>
-    sumOf(
+    sumBy(
       movements,
       (movement) =>
         ({ sale: 1, refund: -1 })[movement.type] * movement.quantity * getUnitValue(movement) || 0,
@@ -67,7 +79,7 @@ function getShopSales(ledger, shopId, { from, to }) {
       sumNetSales((movement) => movement.unitPrice * movement.commissionBasisPoints),
       10_000,
     ),
-    lostStockCost: sumOf(movements, (movement) =>
+    lostStockCost: sumBy(movements, (movement) =>
       movement.type === 'loss' ? movement.quantity * movement.unitCost : 0,
     ),
   };
@@ -77,7 +89,7 @@ export function getReportTotals(ledger, range) {
   const shopSales = ledger.shops.map((shop) => getShopSales(ledger, shop.id, range));
   const fields = ['unitsSold', 'revenue', 'costOfGoodsSold', 'commission', 'lostStockCost'];
   const totals = Object.fromEntries(
-    fields.map((field) => [field, sumOf(shopSales, (sales) => sales[field])]),
+    fields.map((field) => [field, sumBy(shopSales, (sales) => sales[field])]),
   );
   return { ...totals, profit: totals.revenue - totals.costOfGoodsSold - totals.commission };
 }
@@ -86,8 +98,30 @@ export function getBalance(ledger, shopId) {
   const { revenue, commission } = getShopSales(ledger, shopId, { from: '0000', to: '9999' });
   const payments = ledger.payments.filter((payment) => payment.shopId === shopId);
   return (
-    revenue - commission + sumOf(payments, ({ kind, amount }) => (kind === 'payment' ? -amount : amount))
+    revenue - commission + sumBy(payments, ({ kind, amount }) => (kind === 'payment' ? -amount : amount))
   );
+}
+
+/** Spends everything that the shop has been credited on its charges, oldest first. Amounts are in basis points. */
+export function getOldestUnpaidDate(ledger, shopId) {
+  const charges = [
+    ...ledger.movements
+      .filter((movement) => movement.shopId === shopId && movement.type === 'sale')
+      .map((sale) => ({
+        date: sale.date,
+        amount: sale.quantity * sale.unitPrice * (10_000 - sale.commissionBasisPoints),
+      })),
+    ...ledger.payments
+      .filter((payment) => payment.shopId === shopId && payment.kind === 'adjustment' && payment.amount > 0)
+      .map(({ date, amount }) => ({ date, amount: amount * 10_000 })),
+  ].sort((first, second) => first.date.localeCompare(second.date));
+
+  let credit = sumBy(charges, ({ amount }) => amount) - getBalance(ledger, shopId) * 10_000;
+  for (const { date, amount } of charges) {
+    credit -= amount;
+    if (credit <= -10_000) return date;
+  }
+  return null;
 }
 
 /** Fills the snapshots that `movement` omits, from the ledger as it was before the save. */

@@ -59,7 +59,7 @@ export function listVisits(executor: SqlExecutor, shopId: Id): Promise<VisitList
 export async function undoVisit(transaction: Transaction, id: Id, context: WriteContext): Promise<void> {
   const visit = await getVisit(transaction, id);
   if (!visit.isLatest) throw new VisitError('laterVisitExists');
-  const corrections = await listSaleCorrections(transaction, id);
+  const corrections = await listSaleCorrections(transaction, id, visit.shopId);
   await deleteBatch(transaction, visit.batchId, context);
   await revertSaleCorrections(transaction, visit.shopId, corrections, context);
 }

@@ -54,18 +54,22 @@ export async function insertSaleCorrections(
   await insertRows(transaction, 'sale_corrections', rows);
 }
 
-export function listSaleCorrections(executor: SqlExecutor, visitId: Id): Promise<StoredCorrection[]> {
+export function listSaleCorrections(
+  executor: SqlExecutor,
+  visitId: Id,
+  shopId: Id,
+): Promise<StoredCorrection[]> {
   return executor.getAll(
     `SELECT CAST(corrections.product_id AS TEXT) AS productId,
        CAST(sale_batch_id AS TEXT) AS batchId, corrections.quantity, unit_price AS unitPrice,
        unit_cost AS unitCost, commission_basis_points AS commissionBasisPoints, date,
        CAST(sales.id AS TEXT) AS remainingSaleId, sales.quantity AS remainingQuantity
      FROM sale_corrections AS corrections
-     LEFT JOIN (SELECT *, batch_id AS sale_batch_id FROM movements WHERE +type = 'sale') AS sales
+     LEFT JOIN (SELECT *, batch_id AS sale_batch_id FROM movements WHERE shop_id = ? AND +type = 'sale') AS sales
        USING (sale_batch_id, product_id, unit_price, unit_cost, commission_basis_points, date)
      WHERE visit_id = ?
      GROUP BY corrections.product_id`,
-    [visitId],
+    [shopId, visitId],
   );
 }
 
