@@ -18,6 +18,7 @@ async function callNative<Result>(call: () => Result): Promise<Result> {
 export function openNodeDriver(path: string, numberBinding: NumberBinding = 'integer'): SqlDriver {
   const connection = new BetterSqlite3(path);
   connection.pragma('foreign_keys = OFF');
+  connection.pragma('temp_store = MEMORY');
 
   // better-sqlite3 binds a number as REAL and a bigint as INTEGER.
   function bindParameters(parameters: readonly SqlValue[]) {

@@ -7,7 +7,12 @@ import { insertInitialSettings } from './repos/settings';
 /** Holds the largest index at 200,000 movements. SQLite's default is 2,000 KiB. */
 const PAGE_CACHE_KIB = 16_000;
 
+/** A sum over all history reads a quarter as many pages as at the default of 4,096. */
+const PAGE_SIZE_BYTES = 16_384;
+
+// The page size applies to a new file only, and must be set before WAL.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = ${PAGE_SIZE_BYTES};
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;

@@ -19,6 +19,9 @@ export const ID_LIST = 'SELECT value FROM json_each(?)';
 /** Expands a `toStockKeyList` parameter into rows of `shop_id` and `product_id`. */
 export const STOCK_KEY_LIST = 'SELECT value ->> 0 AS shop_id, value ->> 1 AS product_id FROM json_each(?)';
 
+/** What a search of the `products` row in scope compares: the keys of its name and its SKU. */
+export const PRODUCT_SEARCH_KEY = "products.name_key || ' ' || coalesce(products.sku_key, '')";
+
 export function toIdList(ids: Iterable<Id>): string {
   return JSON.stringify([...new Set(ids)].map(Number));
 }

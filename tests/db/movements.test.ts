@@ -186,7 +186,7 @@ describe.each(['integer', 'real'])('movements with numbers bound as %s', (number
       { type: 'loss', ...shelf, quantity: 1 },
     );
 
-    await runWrite(database, (transaction, context) => deleteBatch(transaction, batchId, context));
+    await runWrite(database, (transaction) => deleteBatch(transaction, batchId));
 
     expect(await getShelfQuantity(database, shelf)).toBe(12);
   });

@@ -112,7 +112,7 @@ const WRITES = {
   'deleting a movement': () => (transaction, context) => deleteMovement(transaction, '2', context),
   'undoing a batch': async (database) => {
     const { batchId } = await addMovements(database, SALE, SALE);
-    return (transaction, context) => deleteBatch(transaction, batchId, context);
+    return (transaction) => deleteBatch(transaction, batchId);
   },
   'adding a payment': () => (transaction, context) =>
     createPayment(transaction, { shopId: '1', kind: 'payment', amount: 5, date: TODAY, note: null }, context),
@@ -157,7 +157,7 @@ const WRITES = {
   },
   'undoing an import': async (database) => {
     const result = await importReport(database);
-    return (transaction, context) => undoImport(transaction, result, context);
+    return (transaction) => undoImport(transaction, result);
   },
   'changing the currency decimals': () => (transaction, context) =>
     changeCurrency(

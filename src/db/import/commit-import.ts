@@ -9,10 +9,10 @@ import { applyMovementChange, createBatch, deleteBatch } from '../repos/movement
 import { createPayments } from '../repos/payments';
 import { createProducts, updateProduct } from '../repos/products';
 import { getReceivableBalances } from '../repos/receivable-balances';
+import { deleteUnusedRecords } from '../repos/record-history';
 import { createShops, updateShop } from '../repos/shops';
 import { ROWS_PER_INSERT } from '../sql';
 import type { WriteContext } from '../write';
-import { deleteUnusedRecords } from './delete-records';
 import { getRecordsRevision } from './plan-import';
 import { deleteImportProfile, saveImportProfile, saveProductMatches } from './profiles';
 import { insertReportedSales } from './reported-sales';
@@ -115,12 +115,8 @@ export async function commitImport(
 }
 
 /** Deletes what the import added, with any payments from `markImportPaid`. Updated records stay updated. */
-export async function undoImport(
-  transaction: Transaction,
-  result: ImportResult,
-  context: WriteContext,
-): Promise<void> {
-  if (result.batchId !== null) await deleteBatch(transaction, result.batchId, context);
+export async function undoImport(transaction: Transaction, result: ImportResult): Promise<void> {
+  if (result.batchId !== null) await deleteBatch(transaction, result.batchId);
   await deleteUnusedRecords(transaction, 'products', result.addedProductIds);
   await deleteUnusedRecords(transaction, 'shops', result.addedShopIds);
   // The report may have been undone because it was misread, so the next one is asked about again.

@@ -49,7 +49,7 @@ async function loadStoredRecords(
     productMatches: reportShopId === undefined ? new Map() : await getProductMatches(executor, reportShopId),
     listMovements: ({ from, to }) => executor.getAll<StoredMovement>(SELECT_MOVEMENTS, [from, to]),
     getRecordedSales: (shopId, period, onProgress) => getRecordedSales(executor, shopId, period, onProgress),
-    listStockLevels: (keys) => listStockLevels(executor, keys, 'TRUE'),
+    listStockLevels: (keys) => listStockLevels(executor, keys),
     listDefaultPrices: (keys) => applyPriceDefaults(executor, keys),
   };
 }

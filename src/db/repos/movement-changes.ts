@@ -98,7 +98,7 @@ async function insertMovements(
 }
 
 /**
- * The only path that writes movements. It applies the whole change and then validates the resulting
+ * The only path that inserts or edits movements. It applies the whole change and then validates the resulting
  * stock, so the order of the rows does not matter. Returns the ids of the inserted movements, in order.
  */
 export async function applyMovementChange(
@@ -129,25 +129,16 @@ export async function applyMovementChange(
   });
 }
 
-async function listBatchMovementIds(transaction: Transaction, batchId: Id): Promise<Id[]> {
-  const rows = await transaction.getAll<{ id: Id }>(
-    'SELECT CAST(id AS TEXT) AS id FROM movements WHERE batch_id = ?',
+/** Undoes a save: deletes the batch's movements, and every row that cascades from the batch. */
+export async function deleteBatch(transaction: Transaction, batchId: Id): Promise<void> {
+  // An import's batch can hold every movement, so only its distinct shelves are loaded.
+  const keys = await transaction.getAll<StockKey>(
+    `SELECT DISTINCT CAST(shop_id AS TEXT) AS shopId, CAST(product_id AS TEXT) AS productId
+     FROM movements WHERE batch_id = ?`,
     [batchId],
   );
-  return rows.map((row) => row.id);
-}
-
-/**
- * Undoes a save: deletes the batch's movements, validated together with `relatedChange`, and every row
- * that cascades from the batch.
- */
-export async function deleteBatch(
-  transaction: Transaction,
-  batchId: Id,
-  context: WriteContext,
-  relatedChange: Omit<MovementChange, 'deletedIds'> = {},
-): Promise<void> {
-  const deletedIds = await listBatchMovementIds(transaction, batchId);
-  await applyMovementChange(transaction, { ...relatedChange, deletedIds }, context);
+  await withStockValidation(transaction, { keys, isInsertOnly: false }, () =>
+    transaction.run('DELETE FROM movements WHERE batch_id = ?', [batchId]),
+  );
   await transaction.run('DELETE FROM batches WHERE id = ?', [batchId]);
 }

@@ -1,4 +1,4 @@
-import { DuplicateSkuError, RecordInUseError, RecordNotFoundError } from '@/lib/errors';
+import { DuplicateSkuError, RecordNotFoundError } from '@/lib/errors';
 import type { Id, Product, ProductInput } from '@/lib/model';
 import { parseRecord } from '@/lib/schemas/fields';
 import { productSchema } from '@/lib/schemas/product';
@@ -8,6 +8,7 @@ import type { SqlExecutor, Transaction } from '../connection';
 import { type ArchivableRow, decodeArchived, insertRows, updateRow } from '../sql';
 import type { WriteContext } from '../write';
 import { assertWithinFreeLimit } from './free-limits';
+import { deleteUnusedRecords } from './record-history';
 import { withStockValidation } from './stock-validation';
 
 const SELECT_PRODUCTS = `
@@ -72,10 +73,6 @@ export async function getProduct(executor: SqlExecutor, id: Id): Promise<Product
   return decodeArchived(row);
 }
 
-export async function hasProductHistory(executor: SqlExecutor, id: Id): Promise<boolean> {
-  return (await executor.getFirst('SELECT 1 FROM movements WHERE product_id = ? LIMIT 1', [id])) !== null;
-}
-
 export async function createProducts(
   transaction: Transaction,
   inputs: readonly ProductInput[],
@@ -120,8 +117,6 @@ export async function updateProduct(
   if (previous.archived && !product.archived) await assertWithinFreeLimit(transaction, 'products', context);
 }
 
-export async function deleteProduct(transaction: Transaction, id: Id): Promise<void> {
-  const product = await getProduct(transaction, id);
-  if (await hasProductHistory(transaction, id)) throw new RecordInUseError(product.name);
-  await transaction.run('DELETE FROM products WHERE id = ?', [id]);
+export function deleteProduct(transaction: Transaction, id: Id): Promise<void> {
+  return deleteUnusedRecords(transaction, 'products', [id]);
 }

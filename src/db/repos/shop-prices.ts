@@ -2,6 +2,7 @@ import type { Id, MinorUnits } from '@/lib/model';
 import { parseRecord, priceField } from '@/lib/schemas/fields';
 
 import type { SqlExecutor, Transaction } from '../connection';
+import { PRODUCT_SEARCH_KEY } from '../sql';
 
 export interface ShopPrice {
   productId: Id;
@@ -17,7 +18,7 @@ export interface ShopPrice {
 export function listShopPrices(executor: SqlExecutor, shopId: Id): Promise<ShopPrice[]> {
   return executor.getAll(
     `SELECT CAST(products.id AS TEXT) AS productId, name AS productName,
-       name_key || ' ' || coalesce(sku_key, '') AS searchKey,
+       ${PRODUCT_SEARCH_KEY} AS searchKey,
        products.sell_price AS standardPrice, shop_prices.sell_price AS shopPrice
      FROM products
      LEFT JOIN shop_prices ON shop_prices.shop_id = ? AND shop_prices.product_id = products.id

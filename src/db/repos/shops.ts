@@ -1,4 +1,4 @@
-import { RecordInUseError, RecordNotFoundError } from '@/lib/errors';
+import { RecordNotFoundError } from '@/lib/errors';
 import type { Id, Shop, ShopInput } from '@/lib/model';
 import { parseRecord } from '@/lib/schemas/fields';
 import { shopSchema } from '@/lib/schemas/shop';
@@ -8,6 +8,7 @@ import type { SqlExecutor, Transaction } from '../connection';
 import { type ArchivableRow, type ColumnValues, decodeArchived, insertRows, updateRow } from '../sql';
 import type { WriteContext } from '../write';
 import { assertWithinFreeLimit } from './free-limits';
+import { deleteUnusedRecords } from './record-history';
 
 const SELECT_SHOPS = `
   SELECT CAST(id AS TEXT) AS id, name, contact_name AS contactName, phone, email,
@@ -49,14 +50,6 @@ export async function getShop(executor: SqlExecutor, id: Id): Promise<Shop> {
   return decodeArchived(row);
 }
 
-export async function hasShopHistory(executor: SqlExecutor, id: Id): Promise<boolean> {
-  const row = await executor.getFirst(
-    'SELECT 1 FROM movements WHERE shop_id = ? UNION ALL SELECT 1 FROM payments WHERE shop_id = ? LIMIT 1',
-    [id, id],
-  );
-  return row !== null;
-}
-
 export async function createShops(
   transaction: Transaction,
   inputs: readonly ShopInput[],
@@ -89,8 +82,6 @@ export async function updateShop(
   if (previous.archived && !shop.archived) await assertWithinFreeLimit(transaction, 'shops', context);
 }
 
-export async function deleteShop(transaction: Transaction, id: Id): Promise<void> {
-  const shop = await getShop(transaction, id);
-  if (await hasShopHistory(transaction, id)) throw new RecordInUseError(shop.name);
-  await transaction.run('DELETE FROM shops WHERE id = ?', [id]);
+export function deleteShop(transaction: Transaction, id: Id): Promise<void> {
+  return deleteUnusedRecords(transaction, 'shops', [id]);
 }

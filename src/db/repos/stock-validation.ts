@@ -29,8 +29,8 @@ const SELECT_STOCK_LEVELS = `
   SELECT NULL, NULL, CAST(id AS TEXT), name, ${ON_HAND_QUANTITY}, 0
   FROM products WHERE id IN (${ID_LIST})`;
 
-export function listStockLevels(executor: SqlExecutor, keys: readonly StockKey[], condition: string) {
-  return executor.getAll<StockLevel>(`SELECT * FROM (${SELECT_STOCK_LEVELS}) WHERE ${condition}`, [
+export function listStockLevels(executor: SqlExecutor, keys: readonly StockKey[]): Promise<StockLevel[]> {
+  return executor.getAll(SELECT_STOCK_LEVELS, [
     toStockKeyList(uniqueBy(keys, serializeStockKey)),
     toIdList(keys.map((key) => key.productId)),
   ]);
@@ -50,7 +50,8 @@ export async function withStockValidation<Result>(
 ): Promise<Result> {
   await transaction.execute('SAVEPOINT stock_change');
   const result = await applyChange();
-  const violations = await listStockLevels(transaction, keys, 'quantity < 0 OR unitsSold < 0');
+  const levels = await listStockLevels(transaction, keys);
+  const violations = levels.filter((level) => level.quantity < 0 || level.unitsSold < 0);
   const [firstViolation] = violations;
   if (!firstViolation) {
     await transaction.execute('RELEASE stock_change');
@@ -59,7 +60,7 @@ export async function withStockValidation<Result>(
 
   // The error reports the stock as it was before the change.
   await transaction.execute('ROLLBACK TO stock_change');
-  const previousLevels = indexBy(await listStockLevels(transaction, violations, 'TRUE'), serializeStockKey);
+  const previousLevels = indexBy(await listStockLevels(transaction, violations), serializeStockKey);
   const [firstShortage, ...otherShortages] = violations
     .filter((level) => level.quantity < 0)
     .map((level) => ({

@@ -1,7 +1,7 @@
 import type { Id, MinorUnits, Product } from '@/lib/model';
 
 import type { SqlExecutor } from '../connection';
-import { type ArchivableRow, decodeArchived } from '../sql';
+import { type ArchivableRow, decodeArchived, PRODUCT_SEARCH_KEY } from '../sql';
 import { SHOP_SELL_PRICE } from './price-defaults';
 
 /**
@@ -54,9 +54,11 @@ export interface ShelfStock {
 }
 
 export function getStockTotals(executor: SqlExecutor): Promise<StockTotals> {
+  // The two partial indexes together are smaller than any index of all movements.
   return executor.getOne(
     `SELECT (SELECT coalesce(sum(${ON_HAND_QUANTITY}), 0) FROM products) AS unitsOnHand,
-       (SELECT coalesce(sum(shop_stock_change), 0) FROM movement_effects) AS unitsAtShops`,
+       (SELECT coalesce(sum(shop_stock_change), 0) FROM movement_effects WHERE unit_price IS NULL) +
+       (SELECT coalesce(sum(shop_stock_change), 0) FROM movement_effects WHERE unit_price IS NOT NULL) AS unitsAtShops`,
   );
 }
 
@@ -80,7 +82,7 @@ export async function listProductStock(executor: SqlExecutor): Promise<ProductSt
   const rows = await executor.getAll<ArchivableRow<ProductStock>>(
     `SELECT CAST(id AS TEXT) AS id, name, sku, unit, sell_price AS sellPrice,
        low_stock_threshold AS lowStockThreshold, archived,
-       name_key || ' ' || coalesce(sku_key, '') AS searchKey,
+       ${PRODUCT_SEARCH_KEY} AS searchKey,
        ${ON_HAND_QUANTITY} AS unitsOnHand, ${AT_SHOPS_QUANTITY} AS unitsAtShops
      FROM products ORDER BY sort_key, products.id`,
   );

@@ -1,7 +1,8 @@
 import type { Id } from '@/lib/model';
 
 import type { SqlExecutor } from '../connection';
-import { getProduct, hasProductHistory } from '../repos/products';
+import { getProduct } from '../repos/products';
+import { hasHistory } from '../repos/record-history';
 import { getProductStockTotals, listStockOfProduct } from '../repos/stock';
 
 export type ProductDetail = Awaited<ReturnType<typeof getProductDetail>>;
@@ -22,7 +23,7 @@ export async function getEditableProduct(executor: SqlExecutor, id: Id) {
   const { unitsOnHand, unitsAtShops } = await getProductStockTotals(executor, id);
   return {
     product,
-    hasHistory: await hasProductHistory(executor, id),
+    hasHistory: await hasHistory(executor, 'products', id),
     unitCount: unitsOnHand + unitsAtShops,
   };
 }

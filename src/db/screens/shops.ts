@@ -4,7 +4,8 @@ import type { Id, IsoDate, MinorUnits, Shop } from '@/lib/model';
 import type { SqlExecutor } from '../connection';
 import { getOldestUnpaidDates } from '../repos/oldest-unpaid';
 import { getReceivableBalance, getReceivableBalances } from '../repos/receivable-balances';
-import { getShop, hasShopHistory, listShops } from '../repos/shops';
+import { hasHistory } from '../repos/record-history';
+import { getShop, listShops } from '../repos/shops';
 import { listShopStockTotals, listStockAtShop } from '../repos/stock';
 
 export interface ShopSummary extends Shop {
@@ -34,7 +35,7 @@ export type EditableShop = Awaited<ReturnType<typeof getEditableShop>>;
 export async function getEditableShop(executor: SqlExecutor, id: Id) {
   return {
     shop: await getShop(executor, id),
-    hasHistory: await hasShopHistory(executor, id),
+    hasHistory: await hasHistory(executor, 'shops', id),
     unitCount: sumBy(await listStockAtShop(executor, id), (stock) => stock.quantity),
     receivableBalance: await getReceivableBalance(executor, id),
   };

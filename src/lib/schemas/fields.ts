@@ -36,9 +36,7 @@ function createOptionalTextField(maxLength: number, code: ValidationCode) {
 }
 
 export function createIntegerField(minimum: number, maximum: number, code: ValidationCode) {
-  return z
-    .number({ message: code })
-    .refine((value) => Number.isInteger(value) && value >= minimum && value <= maximum, code);
+  return z.number({ message: code }).int(code).min(minimum, code).max(maximum, code);
 }
 
 export const idField = z.string().regex(/^\d+$/, toIssueMessage('invalidValue'));

@@ -24,8 +24,7 @@ import { addPayment } from '../../support/visits';
 
 const REPORT = buildDatedReport(['2027-01-05', 2, 200]);
 
-const undo = (database, result) =>
-  runWrite(database, (transaction, context) => undoImport(transaction, result, context));
+const undo = (database, result) => runWrite(database, (transaction) => undoImport(transaction, result));
 const markPaid = (database, result) =>
   runWrite(database, (transaction, context) => markImportPaid(transaction, result, 'Imported', context));
 

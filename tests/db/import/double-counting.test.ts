@@ -65,7 +65,7 @@ describe('dated reports', () => {
 
   it('imports a report again after it was undone', async () => {
     const { result } = await importReport(buildDatedReport(SALE));
-    await runWrite(database, (transaction, context) => undoImport(transaction, result, context));
+    await runWrite(database, (transaction) => undoImport(transaction, result));
     await importReport(buildDatedReport(SALE));
     expect(await getUnitsSold()).toBe(1);
   });

@@ -44,7 +44,7 @@ export function importHistory(state) {
     async write(transaction, context) {
       const header = 'Date,Type,Shop,Product,Quantity,Unit price';
       const result = await importLines(transaction, context, [header, ...lines], { kind: 'movements' });
-      batch.undo = (undoTransaction) => undoImport(undoTransaction, result, context);
+      batch.undo = (undoTransaction) => undoImport(undoTransaction, result);
     },
   };
 }
@@ -82,7 +82,7 @@ export function importReport(state) {
         });
       const result = await importOnce(true);
       await importOnce(false);
-      batch.undo = (undoTransaction) => undoImport(undoTransaction, result, context);
+      batch.undo = (undoTransaction) => undoImport(undoTransaction, result);
     },
   };
 }

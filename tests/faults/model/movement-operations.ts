@@ -13,7 +13,7 @@ export function recordLines(state) {
   return {
     async write(transaction, context) {
       const { batchId } = await recordMovements(transaction, movements, context);
-      batch.undo = (undoTransaction) => deleteBatch(undoTransaction, batchId, context);
+      batch.undo = (undoTransaction) => deleteBatch(undoTransaction, batchId);
     },
   };
 }

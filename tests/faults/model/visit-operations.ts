@@ -149,7 +149,7 @@ export function settleVariances(state) {
   return {
     async write(transaction, context) {
       const batchId = await settleStockVariances(transaction, { shopId: shop.id, type }, context);
-      batch.undo = (undoTransaction) => deleteBatch(undoTransaction, batchId, context);
+      batch.undo = (undoTransaction) => deleteBatch(undoTransaction, batchId);
     },
   };
 }

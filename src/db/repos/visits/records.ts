@@ -60,6 +60,6 @@ export async function undoVisit(transaction: Transaction, id: Id, context: Write
   const visit = await getVisit(transaction, id);
   if (!visit.isLatest) throw new VisitError('laterVisitExists');
   const corrections = await listSaleCorrections(transaction, id, visit.shopId);
-  await deleteBatch(transaction, visit.batchId, context);
+  await deleteBatch(transaction, visit.batchId);
   await revertSaleCorrections(transaction, visit.shopId, corrections, context);
 }

@@ -5,7 +5,7 @@ import { toNetRevenue } from '@/lib/statement';
 import type { SalePrice, VisitProduct, VisitSheet } from '@/lib/visits/model';
 
 import type { SqlExecutor } from '../../connection';
-import { type ArchivableRow, decodeArchived, ID_LIST, toIdList } from '../../sql';
+import { type ArchivableRow, decodeArchived, ID_LIST, PRODUCT_SEARCH_KEY, toIdList } from '../../sql';
 import { applyPriceDefaults, SHOP_SELL_PRICE } from '../price-defaults';
 import { getReceivableBalance } from '../receivable-balances';
 import { getShop } from '../shops';
@@ -24,7 +24,7 @@ function listStockRows(executor: SqlExecutor, shopId: Id, productIds?: readonly 
   const shelfEffects = 'movement_effects WHERE shop_id = shops.id AND product_id = products.id';
   return executor.getAll(
     `SELECT CAST(products.id AS TEXT) AS productId, products.name, products.archived,
-       products.name_key || ' ' || coalesce(sku_key, '') AS searchKey, ${SHOP_SELL_PRICE} AS sellPrice,
+       ${PRODUCT_SEARCH_KEY} AS searchKey, ${SHOP_SELL_PRICE} AS sellPrice,
        (SELECT coalesce(sum(shop_stock_change), 0) FROM ${shelfEffects}) AS bookQuantity,
        (SELECT coalesce(sum(units_sold), 0) FROM ${shelfEffects}) AS unitsSold,
        (SELECT iif(type = 'sale', date, NULL) FROM ${shelfEffects} ORDER BY date DESC, id DESC LIMIT 1)
