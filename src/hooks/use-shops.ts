@@ -1,4 +1,5 @@
 import { createShop, deleteShop, updateShop } from '@/db/repos/shops';
+import { getShopDetail } from '@/db/screens/shop-detail';
 import { getEditableShop, listShopSummaries } from '@/db/screens/shops';
 import type { Id, ShopInput } from '@/lib/model';
 
@@ -10,6 +11,14 @@ export function useShopListQuery() {
     key: ['shops', 'list'],
     tables: ['shops', 'products', 'shopPrices', 'movements', 'payments'],
     read: listShopSummaries,
+  });
+}
+
+export function useShopDetailQuery(id: Id) {
+  return useDatabaseQuery({
+    key: ['shops', 'detail', id],
+    tables: ['shops', 'products', 'shopPrices', 'movements', 'payments', 'visits', 'visitDrafts'],
+    read: (executor) => getShopDetail(executor, id),
   });
 }
 

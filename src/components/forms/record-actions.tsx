@@ -4,26 +4,26 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useConfirm } from '@/hooks/use-confirm';
+import type { Id } from '@/lib/model';
 
-interface RecordActionsProps {
+export interface EditedRecord {
+  id: Id;
   name: string;
-  isArchived: boolean;
+  archived: boolean;
   hasHistory: boolean;
   /** What archiving would leave open. When given, archiving asks first. */
   archiveWarning: string | null;
+}
+
+interface RecordActionsProps {
+  record: EditedRecord;
   onSetArchived(isArchived: boolean): void;
   onDelete(): void;
 }
 
 /** Archive, Unarchive and Delete, at the end of a shop's or a product's form. */
-export function RecordActions({
-  name,
-  isArchived,
-  hasHistory,
-  archiveWarning,
-  onSetArchived,
-  onDelete,
-}: RecordActionsProps) {
+export function RecordActions({ record, onSetArchived, onDelete }: RecordActionsProps) {
+  const { name, archived, hasHistory, archiveWarning } = record;
   const { t } = useTranslation();
   const confirm = useConfirm();
 
@@ -50,7 +50,7 @@ export function RecordActions({
 
   return (
     <Column gap="sm">
-      {isArchived ? (
+      {archived ? (
         <Button
           label={t('common.record.unarchive')}
           icon="archive-outline"

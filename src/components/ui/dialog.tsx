@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { FADE_DURATION_MS } from '@/constants/motion';
@@ -8,6 +7,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
 import type { DialogRequest } from '@/context/dialog-context';
 import { useAnnouncement } from '@/hooks/use-accessibility';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { joinParts } from '@/lib/text';
 
 import { Button } from './button';
@@ -28,15 +28,7 @@ export function Dialog({ request, onResult }: DialogProps) {
   const dismissLabel = request.dismissLabel ?? t(actions.length === 0 ? 'common.ok' : 'common.cancel');
   const dismissDialog = () => onResult(null);
   useAnnouncement(joinParts([title, message], '. '));
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onResult(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onResult]);
+  useAndroidBackButton(dismissDialog);
 
   return (
     <Animated.View
@@ -51,7 +43,7 @@ export function Dialog({ request, onResult }: DialogProps) {
       <View
         role="dialog"
         onAccessibilityEscape={dismissDialog}
-        style={[styles.dialog, { backgroundColor: colors.card }]}
+        style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading">
@@ -76,6 +68,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     maxHeight: '85%',
+    borderWidth: 1,
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOWS.raised,
   },

@@ -13,7 +13,7 @@ import { QueryFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatter } from '@/context/settings-context';
-import { useShopDetailQuery } from '@/hooks/use-shop-detail';
+import { useShopDetailQuery } from '@/hooks/use-shops';
 import { joinParts } from '@/lib/text';
 
 export default function ShopDetailScreen() {
