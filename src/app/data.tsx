@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BackupSection } from '@/components/backup/backup-section';
 import { RestorePreview } from '@/components/backup/restore-preview';
 import { RestoreSection } from '@/components/backup/restore-section';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
+import { SpreadsheetRow } from '@/components/files/spreadsheet-row';
 import { QueryFallbackScreen } from '@/components/ui/query-fallback';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
@@ -33,20 +31,8 @@ export default function DataScreen() {
         <RestoreSection flow={restoreFlow} preRestoreBackup={preRestoreBackup} />
         <Section title={t('backup.spreadsheets.title')}>
           <RowGroup>
-            <ListRow
-              title={t('import.title')}
-              subtitle={t('import.subtitle')}
-              leading={<IconTile icon="download" tone="blue" />}
-              hasChevron
-              onPress={() => router.navigate('/import')}
-            />
-            <ListRow
-              title={t('export.title')}
-              subtitle={t('export.subtitle')}
-              leading={<IconTile icon="share" tone="violet" />}
-              hasChevron
-              onPress={() => router.navigate('/export')}
-            />
+            <SpreadsheetRow screen="import" />
+            <SpreadsheetRow screen="export" />
           </RowGroup>
         </Section>
       </ScrollContent>

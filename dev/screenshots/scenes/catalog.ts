@@ -34,6 +34,8 @@ export default [
   { name: 'products', url: '/products' },
   { name: 'products-empty', url: '/products', data: 'empty' },
   { name: 'products-extreme', url: '/products', data: 'extreme' },
+  { name: 'products-loading', url: '/products', modes: { sqlite: 'stallReads' } },
+  { name: 'products-error', url: '/products', modes: { sqlite: 'failReads' } },
   { name: 'products-low', url: '/products?filter=low' },
   {
     name: 'products-no-results',

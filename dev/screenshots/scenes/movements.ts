@@ -14,6 +14,11 @@ async function addLines(app: PreviewApp, count: number, lastQuantity: string): P
   await app.page.locator('input[inputmode=numeric]:visible').last().fill(lastQuantity);
 }
 
+/** Names the chip with its value, since in Thai and Chinese its label alone is also a tab's. */
+function openFilter({ t, tap }: PreviewApp, field: 'shopId' | 'productId'): Promise<void> {
+  return tap(`${t(`movements.filters.${field}`)}, ${t(`movements.filters.all.${field}`)}`);
+}
+
 /** Uses touch events, since a mouse drag in a browser ends in a click. */
 async function swipeFirstRow({ page }: PreviewApp): Promise<void> {
   const session = await page.context().newCDPSession(page);
@@ -29,19 +34,23 @@ async function swipeFirstRow({ page }: PreviewApp): Promise<void> {
 export default [
   { name: 'movements', url: '/movements' },
   { name: 'movements-empty', url: '/movements', data: 'empty' },
+  { name: 'movements-loading', url: '/movements', modes: { sqlite: 'stallReads' } },
+  { name: 'movements-error', url: '/movements', modes: { sqlite: 'failReads' } },
   { name: 'movements-extreme', url: '/movements', data: 'extreme' },
   { name: 'movements-swiped', url: '/movements', prepare: swipeFirstRow },
   {
     name: 'movements-product-filter',
     url: '/movements',
-    prepare: (app) => app.tap(app.t('movements.filters.productId')),
+    prepare: (app) => openFilter(app, 'productId'),
   },
   {
     name: 'movements-no-results',
     url: '/movements',
-    async prepare({ t, chooseOption }) {
+    async prepare(app) {
+      const { t, tap, chooseOption } = app;
       await chooseOption(t('movements.filters.type'), t('movements.types.adjust'));
-      await chooseOption(t('movements.filters.shopId'), 'Juniper & Co');
+      await openFilter(app, 'shopId');
+      await tap('Juniper & Co');
       await chooseOption(t('movements.filters.dates'), t('common.period.custom'));
     },
   },
@@ -71,6 +80,18 @@ export default [
     url: SALE_FORM,
     modes: { sqlite: 'failWrites' },
     prepare: (app) => addLines(app, 1, '1').then(() => app.tap(app.t('movements.save.sale'))),
+  },
+  {
+    name: 'record-back-dated',
+    url: SALE_FORM,
+    async prepare(app) {
+      await addLines(app, 1, '1');
+      await app.tap(app.t('common.date'));
+      await app.typeInto('Calendar', '2020-01-01');
+      await app.tap(app.t('common.done'));
+      await app.tap(app.t('movements.save.sale'));
+      await app.waitForText(app.t('movements.negativeDay.title'));
+    },
   },
   {
     name: 'record-saved',

@@ -96,6 +96,12 @@ export default [
     },
   },
   { name: 'visit-saved', url: VISIT, prepare: saveVisit },
+  {
+    name: 'visit-undo',
+    url: VISIT,
+    prepare: (app) => saveVisit(app).then(() => app.tap(app.t('visits.undo.open'))),
+  },
+  { name: 'visit-discard', url: VISIT, prepare: (app) => app.tap(app.t('visits.discard.open')) },
   { name: 'visit-list', url: '/shops/1/visits' },
   { name: 'visit-list-empty', url: '/shops/7/visits' },
   { name: 'visit-unaccounted', url: '/shops/4/unaccounted' },

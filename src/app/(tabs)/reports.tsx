@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PeriodPicker } from '@/components/forms/period-picker';
 import { ReportList } from '@/components/reports/report-list';
+import { ReportSkeleton } from '@/components/reports/report-skeleton';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -52,7 +53,7 @@ export default function ReportsScreen() {
         <ReportList {...query.data} />
       ) : (
         <ScrollContent>
-          <QueryFallback query={query} />
+          {query.isPending ? <ReportSkeleton /> : <QueryFallback query={query} />}
         </ScrollContent>
       )}
     </Screen>

@@ -43,16 +43,18 @@ export function BackupSection({ hasRecords }: { hasRecords: boolean }) {
         <Row gap="md">
           <IconTile {...STATUS_ICONS[status]} />
           <View style={styles.status} accessible>
-            <Text variant="strong">
-              {lastBackupDay
-                ? t('backup.create.lastBackup', { date: lastBackupDay })
-                : t('backup.create.noBackup')}
-            </Text>
+            <Row style={styles.title}>
+              <Text variant="strong">
+                {lastBackupDay
+                  ? t('backup.create.lastBackup', { date: lastBackupDay })
+                  : t('backup.create.noBackup')}
+              </Text>
+              {!isPremium && <Badge label={t('premium.title')} tone="accent" />}
+            </Row>
             <Text variant="caption" color="secondaryText">
               {t(`backup.create.status.${status}`)}
             </Text>
           </View>
-          {!isPremium && <Badge label={t('premium.title')} tone="accent" />}
         </Row>
         <Text color="secondaryText">{t('backup.create.description')}</Text>
         {progress === null ? (
@@ -73,4 +75,5 @@ export function BackupSection({ hasRecords }: { hasRecords: boolean }) {
 
 const styles = StyleSheet.create({
   status: { flex: 1, gap: 2 },
+  title: { flexWrap: 'wrap', rowGap: 2 },
 });

@@ -16,11 +16,13 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps) {
   return (
     <Columns>
       <DateField
+        isIconHidden
         label={t('common.from')}
         value={from}
         onChange={(date) => onChange({ from: date, to: date > to ? date : to })}
       />
       <DateField
+        isIconHidden
         label={t('common.to')}
         value={to}
         onChange={(date) => onChange({ from: date < from ? date : from, to: date })}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Columns } from '@/components/ui/columns';
+import { calculateFigureColumnWidth, Columns } from '@/components/ui/columns';
 import { FittedText } from '@/components/ui/fitted-text';
 import { HeroCard } from '@/components/ui/hero-card';
 import { NO_FIGURE } from '@/components/ui/no-figure';
@@ -11,19 +11,18 @@ import { useTheme } from '@/context/appearance-context';
 import { useFormatter } from '@/context/settings-context';
 import { useUnpaidAge } from '@/hooks/use-unpaid-age';
 import type { IsoDate, MinorUnits } from '@/lib/model';
-import type { SalesTotals } from '@/lib/money';
+import { calculatePercentage, type SalesTotals } from '@/lib/money';
 
 interface HeroFigureProps {
   label: string;
-  amount: MinorUnits | undefined;
+  value: string;
   detail?: string;
   isPrimary?: boolean;
 }
 
-function HeroFigure({ label, amount, detail, isPrimary }: HeroFigureProps) {
+function HeroFigure({ label, value, detail, isPrimary }: HeroFigureProps) {
   const { colors } = useTheme();
-  const { formatMoney } = useFormatter();
-  const value = amount === undefined ? NO_FIGURE : formatMoney(amount);
+
   return (
     <View
       accessible
@@ -55,13 +54,24 @@ interface MonthHeroProps {
 
 export function MonthHero({ monthTotals, totalReceivable, oldestUnpaidDate = null }: MonthHeroProps) {
   const { t } = useTranslation();
+  const { formatMoney, formatInteger } = useFormatter();
   const unpaidAge = useUnpaidAge(oldestUnpaidDate);
+  const formatAmount = (amount?: MinorUnits) => (amount === undefined ? NO_FIGURE : formatMoney(amount));
+  const profitText = formatAmount(monthTotals?.profit);
+  const receivableText = formatAmount(totalReceivable);
+  const marginText =
+    monthTotals && monthTotals.revenue > 0
+      ? t('home.margin', {
+          percent: formatInteger(calculatePercentage(monthTotals.profit, monthTotals.revenue) ?? 0),
+        })
+      : undefined;
+
   return (
     <HeroCard>
-      <HeroFigure label={t('home.salesThisMonth')} amount={monthTotals?.revenue} isPrimary />
-      <Columns>
-        <HeroFigure label={t('home.profit')} amount={monthTotals?.profit} />
-        <HeroFigure label={t('home.shopsOweYou')} amount={totalReceivable} detail={unpaidAge?.shortLabel} />
+      <HeroFigure label={t('home.salesThisMonth')} value={formatAmount(monthTotals?.revenue)} isPrimary />
+      <Columns minColumnWidth={calculateFigureColumnWidth([profitText, receivableText])}>
+        <HeroFigure label={t('home.profit')} value={profitText} detail={marginText} />
+        <HeroFigure label={t('home.shopsOweYou')} value={receivableText} detail={unpaidAge?.shortLabel} />
       </Columns>
     </HeroCard>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import type { UnmatchedItem } from '@/lib/import/plan';
 import { joinParts } from '@/lib/text';
@@ -24,11 +23,8 @@ export function QuestionRow({ icon, tone = 'amber', actionLabel, ...row }: Quest
     <ListRow
       {...row}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={
-        <Text variant="strong" color="accent">
-          {actionLabel}
-        </Text>
-      }
+      value={actionLabel}
+      valueColor="accent"
     />
   );
 }

@@ -26,11 +26,11 @@ import { formatTemplate, TEMPLATE_FIELDS } from '@/lib/import/templates';
 import { FlowFooter } from './flow-footer';
 
 const KIND_APPEARANCE: Record<ImportKind, { icon: IconName; tone: Tone }> = {
-  shops: { icon: 'storefront-outline', tone: 'accent' },
-  products: { icon: 'cube-outline', tone: 'violet' },
-  'opening-stock': { icon: 'layers-outline', tone: 'blue' },
-  movements: { icon: 'swap-vertical', tone: 'amber' },
-  sales: { icon: 'receipt-outline', tone: 'green' },
+  shops: { icon: 'storefront', tone: 'accent' },
+  products: { icon: 'cube', tone: 'violet' },
+  'opening-stock': { icon: 'layers', tone: 'amber' },
+  movements: { icon: 'swap-vertical', tone: 'blue' },
+  sales: { icon: 'receipt', tone: 'green' },
 };
 const SHOP_FROM_FILE = '';
 

@@ -19,7 +19,7 @@ import { LIMIT_VALUES } from './limit-values';
 import { OfferList } from './offer-list';
 import { PaywallLinks } from './paywall-links';
 
-/** Below this height the plans come before the benefits, so that the footer hides neither plan. */
+/** Below this height, at the default text size, the plans come before the benefits, so that the footer hides neither plan. */
 const MIN_TALL_WINDOW_HEIGHT = 800;
 
 interface OffersScreenProps {
@@ -38,7 +38,8 @@ export function OffersScreen({ reason, onPurchasePending }: OffersScreenProps) {
   const { runAction, isRunning } = useActionRunner((error) =>
     setNotice({ kind: 'error', message: getErrorMessage(error) }),
   );
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height < MIN_TALL_WINDOW_HEIGHT * fontScale;
   const offer = chosenOffer ?? offersQuery.data?.[0];
 
   async function buySelectedOffer(): Promise<void> {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Columns } from '@/components/ui/columns';
+import { calculateFigureColumnWidth, Columns } from '@/components/ui/columns';
 import { FittedText } from '@/components/ui/fitted-text';
 import { Column } from '@/components/ui/stack';
 import { StatTile } from '@/components/ui/stat-tile';
@@ -15,10 +15,6 @@ import { buildRevenueSeries } from '@/lib/revenue-series';
 
 import { RevenueChart } from './revenue-chart';
 
-// Tiles stack when an amount would have to shrink below this width per character.
-const MIN_CHARACTER_WIDTH = 10;
-const MIN_AMOUNT_LENGTH = 11;
-
 function getProfitColor(profit: MinorUnits): ColorName {
   if (profit === 0) return 'text';
   return profit > 0 ? 'success' : 'danger';
@@ -29,8 +25,7 @@ export function ReportFigures({ report: { totals, days }, range }: { report: Rep
   const { t } = useTranslation();
   const { formatMoney, formatInteger } = useFormatter();
   const revenueText = formatMoney(totals.revenue);
-  const amountLength = Math.max(revenueText.length, formatMoney(totals.profitAfterLosses).length);
-  const minTileWidth = Math.max(amountLength, MIN_AMOUNT_LENGTH) * MIN_CHARACTER_WIDTH;
+  const minTileWidth = calculateFigureColumnWidth([revenueText, formatMoney(totals.profitAfterLosses)]);
 
   return (
     <Column gap="sm">

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SpreadsheetRow } from '@/components/files/spreadsheet-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useFormatter, useSettings } from '@/context/settings-context';
@@ -20,22 +21,9 @@ export function DataSection() {
   return (
     <Section title={t('settings.sections.data')}>
       <RowGroup>
-        <SettingsRow
-          icon="download-outline"
-          tone="violet"
-          title={t('import.title')}
-          subtitle={t('import.subtitle')}
-          hasChevron
-          onPress={() => router.navigate('/import')}
-        />
-        <SettingsRow
-          icon="share-outline"
-          tone="blue"
-          title={t('export.title')}
-          subtitle={t('export.subtitle')}
-          hasChevron
-          onPress={() => router.navigate('/export')}
-        />
+        <SpreadsheetRow screen="import" />
+        <SpreadsheetRow screen="export" />
+
         <SettingsRow
           icon="archive-outline"
           tone="amber"

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   row: { padding: SPACING.md, gap: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.xs },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  amount: { marginLeft: 'auto' },
+  amount: { marginLeft: 'auto', paddingLeft: SPACING.xs },
   column: { alignItems: 'center' },
   first: { alignItems: 'flex-start' },
   last: { alignItems: 'flex-end' },

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
@@ -7,6 +7,8 @@ import { useTheme } from '@/context/appearance-context';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MAX_CHIP_WIDTH = 240;
 
 interface ChipProps {
   label: string;
@@ -20,6 +22,7 @@ interface ChipProps {
 
 export function Chip({ label, text = label, onPress, isSelected = false, icon, hasMenu }: ChipProps) {
   const { colors } = useTheme();
+  const maxWidth = MAX_CHIP_WIDTH * useWindowDimensions().fontScale;
   const color = isSelected ? 'accent' : 'text';
   const surface = isSelected
     ? { backgroundColor: colors.accentTint, borderColor: colors.accentTint }
@@ -29,7 +32,7 @@ export function Chip({ label, text = label, onPress, isSelected = false, icon, h
       label={label}
       onPress={() => onPress()}
       aria-selected={isSelected}
-      style={[styles.chip, surface]}
+      style={[styles.chip, surface, { maxWidth }]}
     >
       {icon && <Icon name={icon} color={colors[color]} size={15} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.text}>
@@ -59,7 +62,6 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    maxWidth: 240,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADIUS.pill,

@@ -16,10 +16,12 @@ import { Sheet } from './sheet';
 interface DateFieldProps extends FieldProps {
   value: IsoDate;
   onChange(date: IsoDate): void;
+  /** Leaves the whole width to the date, which in a half-width field needs it. */
+  isIconHidden?: boolean;
 }
 
 /** Picks a date no later than today with the system's picker. */
-export function DateField({ value, onChange, ...field }: DateFieldProps) {
+export function DateField({ value, onChange, isIconHidden, ...field }: DateFieldProps) {
   const { t } = useTranslation();
   const { datePicker } = useServices();
   const { colors, scheme } = useTheme();
@@ -40,7 +42,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
       <PickerTrigger
         {...field}
         valueText={formatRelativeDay(value)}
-        icon="calendar-outline"
+        icon={isIconHidden ? undefined : 'calendar-outline'}
         onPress={openPicker}
       />
       {isSheetOpen && datePicker.kind === 'inline' && (

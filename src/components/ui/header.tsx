@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 
 import { IconButton, type IconButtonProps } from './icon-button';
@@ -18,7 +18,6 @@ export interface HeaderProps {
 }
 
 const LEADING_ICONS = { back: 'chevron-back', close: 'close' } as const;
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function Header({ title, subtitle, leading, onLeadingPress = navigateBack, action }: HeaderProps) {
   const { t } = useTranslation();
@@ -38,7 +37,7 @@ export function Header({ title, subtitle, leading, onLeadingPress = navigateBack
             variant={leading ? 'heading' : 'title'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </Text>
@@ -48,7 +47,7 @@ export function Header({ title, subtitle, leading, onLeadingPress = navigateBack
             variant="caption"
             color="secondaryText"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
 
 import { HeroCard } from './hero-card';
@@ -18,7 +19,7 @@ export function HeroMessage({ icon, title, message }: HeroMessageProps) {
     <HeroCard>
       <Icon name={icon} color={colors.onHero} size={28} />
       <Column gap="xs">
-        <Text variant="title" color="onHero" role="heading">
+        <Text variant="title" color="onHero" role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
         <Text color="onHero">{message}</Text>

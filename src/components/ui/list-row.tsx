@@ -13,6 +13,9 @@ import { type TouchableProps, TouchableRow } from './touchable';
 /** Below this width the title keeps the line, and the value moves under it. */
 const MIN_TITLE_WIDTH = 96;
 
+/** At the default text size. Larger text gets more lines. */
+const TITLE_LINE_COUNT = 2;
+
 interface ListRowProps extends Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   title: string;
   titleColor?: ColorName;
@@ -59,7 +62,12 @@ export function ListRow(props: ListRowProps) {
       <View style={styles.body}>
         <View style={[styles.description, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <View style={styles.titleLine}>
-            <Text variant="strong" color={titleColor} numberOfLines={2} style={styles.title}>
+            <Text
+              variant="strong"
+              color={titleColor}
+              numberOfLines={Math.round(TITLE_LINE_COUNT * Math.max(fontScale, 1))}
+              style={styles.title}
+            >
               {title}
             </Text>
             {titleBadge && <Badge {...titleBadge} />}

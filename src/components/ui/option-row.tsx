@@ -49,9 +49,7 @@ export function OptionRow({ option, isSelected, role = 'radio', isInSheet, onPre
     >
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="strong" numberOfLines={2}>
-          {label}
-        </Text>
+        <Text variant="strong">{label}</Text>
         {description ? (
           <Text variant="caption" color="secondaryText">
             {description}

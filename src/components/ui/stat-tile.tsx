@@ -32,7 +32,7 @@ export function StatTile({ label, value, valueColor, icon, tone }: StatTileProps
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: SPACING.md, flexDirection: 'row', alignItems: 'center' },
+  tile: { flexGrow: 1, padding: SPACING.md, flexDirection: 'row', alignItems: 'flex-start' },
   text: { flex: 1, gap: 2 },
   valueFirst: { flexDirection: 'column-reverse' },
 });

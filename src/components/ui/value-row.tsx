@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, SPACING } from '@/constants/theme';
+import { type ColorName, MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 
 import { Text } from './text';
 
@@ -23,6 +23,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps) {
         variant={isTotal ? 'heading' : 'strong'}
         color={valueColor}
         align="right"
+        maxFontSizeMultiplier={isTotal ? MAX_COMPACT_FONT_SCALE : undefined}
         isTabular
         style={styles.value}
       >
@@ -40,6 +41,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  label: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { marginLeft: 'auto', flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 export default {
   salesThisMonth: 'Sales this month',
   profit: 'Profit',
+  margin: '{{percent}}% of sales',
   shopsOweYou: 'Shops owe you',
   latestMovements: 'Latest movements',
   firstShopAndProduct: 'Add your first shop and product',

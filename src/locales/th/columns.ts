@@ -7,7 +7,7 @@ export default {
   address2: 'ที่อยู่ 2',
   city: 'เมือง',
   commission: 'ค่าฝากขาย %',
-  notes: 'บันทึก',
+  notes: 'หมายเหตุ',
   archived: 'เก็บถาวร',
   sku: 'รหัสสินค้า',
   unit: 'หน่วย',

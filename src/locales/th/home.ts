@@ -1,6 +1,7 @@
 export default {
   salesThisMonth: 'ยอดขายเดือนนี้',
   profit: 'กำไร',
+  margin: '{{percent}}% ของยอดขาย',
   shopsOweYou: 'ยอดค้างรับ',
   latestMovements: 'รายการล่าสุด',
   firstShopAndProduct: 'เพิ่มร้านค้าและสินค้าแรกของคุณ',

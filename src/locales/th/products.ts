@@ -64,6 +64,6 @@ export default {
     openingOnHandEditHint: 'หากต้องการเพิ่มของที่ทำหรือซื้อมาใหม่ ให้ใช้ปรับสต็อกในมือ',
     lowStockThreshold: 'เกณฑ์สต็อกต่ำ',
     lowStockThresholdHint: 'จะแจ้งว่าใกล้หมดเมื่อสต็อกรวมเหลือเท่านี้',
-    notes: 'บันทึก',
+    notes: 'หมายเหตุ',
   },
 };

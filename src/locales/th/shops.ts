@@ -36,7 +36,7 @@ export default {
     addressLine1: 'ที่อยู่บรรทัดที่ 1',
     addressLine2: 'ที่อยู่บรรทัดที่ 2',
     city: 'เมืองหรือจังหวัด',
-    notes: 'บันทึก',
+    notes: 'หมายเหตุ',
   },
   salesSource: {
     counts: 'การนับสต็อกของฉัน',

@@ -1,6 +1,7 @@
 export default {
   salesThisMonth: '本月销售额',
   profit: '利润',
+  margin: '利润率 {{percent}}%',
   shopsOweYou: '待收款',
   latestMovements: '最近流水',
   firstShopAndProduct: '添加你的第一家店铺和商品',

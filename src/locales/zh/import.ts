@@ -140,7 +140,7 @@ export default {
       ambiguous: '有多家同名店铺',
       add: '新建店铺',
     },
-    matched: '导入为{{name}}',
+    matched: '导入为 {{name}}',
     matchTitle: '匹配“{{label}}”',
     more_one: '还有 {{count, number}} 项待匹配',
     more_other: '还有 {{count, number}} 项待匹配',
@@ -202,7 +202,7 @@ export default {
   missingStock: {
     explanation:
       '记录中的库存不足以导入此文件。如果有漏记的送货，现在可以补上；如果是文件有误，请修改后重新选择。',
-    delivery: '送货至{{shop}}',
+    delivery: '送货至 {{shop}}',
     onHand: '加入手头库存',
   },
   update: {
@@ -310,7 +310,7 @@ export default {
     tooManyWorkbookRows: '工作簿中有工作表超过 {{maxRows}} 行。请另存为可容纳更多行的 CSV。',
     workbookTooLarge: '此工作簿解压后超过 {{maxMegabytes}} MB。请把需要的工作表另存为 CSV。',
     invalidPeriod: '{{from}} 至 {{to}} 不是有效的期间。开始日期不能晚于今天，结束日期不能早于开始日期。',
-    payoutAtFullCommission: '{{shop}}的抽成为 100%，无法根据结算金额推算销售额。',
+    payoutAtFullCommission: '{{shop}} 的抽成为 100%，无法根据结算金额推算销售额。',
     unansweredQuestions: '请先处理“待处理”中的问题。',
     recordsChanged: '生成预览后你的记录有变动，因此未导入任何内容。请查看新的预览。',
   },

@@ -24,8 +24,8 @@ export default {
   reason: '原因',
   direction: {
     label: '店铺',
-    increase: '多欠',
-    decrease: '少欠',
+    increase: '欠款增加',
+    decrease: '欠款减少',
   },
   noteHints: {
     payment: '例如：现金、转账',
@@ -47,7 +47,7 @@ export default {
     payment: '删除这笔收款？',
     adjustment: '删除这笔余额调整？',
   },
-  deleteMessage: '{{shop}}的待收款将重新计算，不再包含这一笔。',
+  deleteMessage: '{{shop}} 的待收款将重新计算，不再包含这一笔。',
   deleted: {
     payment: '收款已删除',
     adjustment: '余额调整已删除',

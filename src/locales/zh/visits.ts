@@ -27,8 +27,8 @@ export default {
     refill: '补货',
   },
   cellLabels: {
-    count: '{{product}}实盘数量',
-    refill: '{{product}}补货数量',
+    count: '{{product}} 实盘数量',
+    refill: '{{product}} 补货数量',
   },
   quantities: {
     soldQuantity: '售出 {{quantity, number}}',
@@ -54,7 +54,7 @@ export default {
     message: '添加要寄售的商品，并在“补货”栏填写数量。',
   },
   options: {
-    open: '{{product}}的更多选项',
+    open: '{{product}} 的更多选项',
     returned: '退回',
     returnedHint: '请计入实盘数量',
     lost: '报损',
@@ -89,7 +89,7 @@ export default {
     deliveryExceedsOnHand: '手头库存只有 {{onHand, number}}，不够补记送货',
     refillExceedsOnHand: '手头可补货的数量为 {{refillLimit, number}}',
   },
-  checkRow: '请先核对{{product}}',
+  checkRow: '请先核对 {{product}}',
   draftFailed: '盘点数据未能暂存。请不要关闭此页面，并检查手机是否还有存储空间。',
   discard: {
     open: '放弃本次巡店',
@@ -146,8 +146,8 @@ export default {
     emptyMessage: '账面库存与你在这家店盘点的结果一致。',
   },
   errors: {
-    stockChanged: '巡店期间{{product}}的库存有变动，请重新核对数量。',
-    invalidEntry: '{{product}}的数字与库存不符，请重新核对该行。',
+    stockChanged: '巡店期间 {{product}} 的库存有变动，请重新核对数量。',
+    invalidEntry: '{{product}} 的数字与库存不符，请重新核对该行。',
     emptyVisit: '请先盘点或补货至少一种商品。',
     laterVisitExists: '之后的巡店以本次盘点为基础，请先撤销之后的那一次。',
   },

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -17,6 +17,9 @@ import type { MovementControl } from './form-values';
 
 const DIRECTIONS = ['add', 'remove'] as const;
 
+/** Below this width the shop keeps the line, and the date moves under it. */
+const MIN_SHOP_WIDTH = 170;
+
 interface HeaderFieldsProps {
   control: MovementControl;
   shops: readonly Shop[];
@@ -27,6 +30,7 @@ interface HeaderFieldsProps {
 export function HeaderFields({ control, shops, onShopChange }: HeaderFieldsProps) {
   const { t } = useTranslation();
   const { getFieldMessage } = useErrorMessages();
+  const { fontScale } = useWindowDimensions();
   const openNewShop = useOpenNewRecord('shops');
   const { field: type } = useController({ control, name: 'type' });
   const { field: direction } = useController({ control, name: 'direction' });
@@ -54,7 +58,7 @@ export function HeaderFields({ control, shops, onShopChange }: HeaderFieldsProps
         onChange={type.onChange}
       />
       <View style={styles.row}>
-        <View style={styles.location}>
+        <View style={[styles.location, { flexBasis: MIN_SHOP_WIDTH * fontScale }]}>
           {type.value === 'adjust' ? (
             <SegmentedControl
               label={t('movements.typeOptions.adjust')}
@@ -90,6 +94,6 @@ export function HeaderFields({ control, shops, onShopChange }: HeaderFieldsProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   // The shop takes nearly all spare width. The date grows only when it wraps onto its own line.
-  location: { flexBasis: 170, flexGrow: 100 },
+  location: { flexGrow: 100, flexShrink: 1 },
   date: { flexGrow: 1 },
 });
