@@ -6,7 +6,6 @@ import { setShopPrice } from '@/db/repos/shop-prices';
 import { toLocalDate } from '@/lib/dates';
 
 import {
-  chooseOption,
   countInteractions,
   getControl,
   getInput,
@@ -18,21 +17,19 @@ import {
   tap,
   typeInto,
 } from '../support/interactions';
-import { addLine } from '../support/movement-steps';
+import { openFormWithLine, SALE_FORM } from '../support/movement-steps';
 import { createTestApp } from '../support/test-app';
 import {
   addMovements,
   addProduct,
   addShop,
   addStockedShelf,
-  dumpDatabase,
   getOnHandQuantity,
   getShelfQuantity,
   runWrite,
   TODAY,
 } from '../support/test-database';
 
-const SALE_FORM = '/movements/new?type=sale';
 let app;
 let shelf;
 
@@ -42,11 +39,6 @@ beforeEach(async () => {
 });
 
 const listMovements = async (type) => (await getMovementPage(app.database, { type })).entries;
-
-async function openFormWithLine(url, quantity) {
-  await app.launch(url);
-  await addLine('Fig candle', quantity);
-}
 
 describe('recording', () => {
   test('a five-product sale from Home takes 9 taps', async () => {
@@ -101,7 +93,7 @@ describe('recording', () => {
   });
 
   test('the total follows the stepper and the typed price', async () => {
-    await openFormWithLine(SALE_FORM, '2');
+    await openFormWithLine(app, SALE_FORM, '2');
 
     await tap('Increase Quantity of Fig candle');
     await typeInto('Unit price of Fig candle', '12,50');
@@ -112,14 +104,14 @@ describe('recording', () => {
   test('a sale starts at the shop price', async () => {
     await runWrite(app.database, (transaction) => setShopPrice(transaction, { ...shelf, sellPrice: 12000 }));
 
-    await openFormWithLine(SALE_FORM, '1');
+    await openFormWithLine(app, SALE_FORM, '1');
 
     expect(getInput('Unit price of Fig candle')).toHaveDisplayValue('120.00');
   });
 
   test('a refund starts at the price of the latest sale', async () => {
     await addMovements(app.database, { type: 'sale', ...shelf, quantity: 2, unitPrice: 8000 });
-    await openFormWithLine('/movements/new?type=refund', '1');
+    await openFormWithLine(app, '/movements/new?type=refund', '1');
 
     await tap('Save refund');
 
@@ -127,7 +119,7 @@ describe('recording', () => {
   });
 
   test('a loss lowers shop stock', async () => {
-    await openFormWithLine('/movements/new?type=loss', '2');
+    await openFormWithLine(app, '/movements/new?type=loss', '2');
 
     await tap('Save loss');
 
@@ -135,7 +127,7 @@ describe('recording', () => {
   });
 
   test('Remove makes an adjustment negative', async () => {
-    await openFormWithLine('/movements/new?type=adjust', '3');
+    await openFormWithLine(app, '/movements/new?type=adjust', '3');
 
     await tap('Remove');
     await tap('Save adjustment');
@@ -144,7 +136,7 @@ describe('recording', () => {
   });
 
   test('a restock beyond on-hand stock can add the missing units', async () => {
-    await openFormWithLine('/movements/new?type=restock', '11');
+    await openFormWithLine(app, '/movements/new?type=restock', '11');
 
     await tap('Save restock');
     await tap('Add them and save');
@@ -154,7 +146,7 @@ describe('recording', () => {
   });
 
   test('Undo removes the saved batch', async () => {
-    await openFormWithLine(SALE_FORM, '3');
+    await openFormWithLine(app, SALE_FORM, '3');
     await tap('Save sale');
 
     await tap('Undo');
@@ -163,7 +155,7 @@ describe('recording', () => {
   });
 
   test('a double tap on Save writes one batch', async () => {
-    await openFormWithLine(SALE_FORM, '3');
+    await openFormWithLine(app, SALE_FORM, '3');
     const saveButton = getControl('Save sale');
 
     fireEvent.press(saveButton);
@@ -174,7 +166,7 @@ describe('recording', () => {
   });
 
   test('a save is announced and felt', async () => {
-    await openFormWithLine(SALE_FORM, '3');
+    await openFormWithLine(app, SALE_FORM, '3');
 
     await tap('Save sale');
 
@@ -204,7 +196,7 @@ describe('dates', () => {
   });
 
   test('a sale dated before its delivery saves with a notice that names the day', async () => {
-    await openFormWithLine(SALE_FORM, '3');
+    await openFormWithLine(app, SALE_FORM, '3');
     await pickDate('Date', '2027-01-05');
 
     await tap('Save sale');
@@ -220,106 +212,5 @@ describe('dates', () => {
     await returnToForeground();
 
     expect(screen.getByText('Monday 1 February')).toBeOnTheScreen();
-  });
-});
-
-describe('bad input and failures', () => {
-  test.each(['-3', '1.5', 'abc'])('the quantity %s gets a message and stays as typed', async (quantity) => {
-    await openFormWithLine(SALE_FORM, quantity);
-
-    await tap('Save sale');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number, like 3');
-    expect(getInput('Quantity of Fig candle')).toHaveDisplayValue(quantity);
-  });
-
-  test('a field error is announced', async () => {
-    await app.launch(SALE_FORM);
-
-    await tap('Save sale');
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Add at least one product');
-  });
-
-  test('a missing shop gets a message', async () => {
-    await app.launch('/movements/new?type=restock&shopId=99');
-    await addLine('Fig candle', '1');
-
-    await tap('Save restock');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose a shop');
-  });
-
-  test('a failed write says so, changes nothing and keeps the form filled', async () => {
-    await openFormWithLine(SALE_FORM, '3');
-    const before = await dumpDatabase(app.database);
-    app.services.sqlite.setMode('failWrites');
-
-    await tap('Save sale');
-
-    expect(getVisibleText()).toContain('Your phone is out of storage, so nothing was changed.');
-    expect(getInput('Quantity of Fig candle')).toHaveDisplayValue('3');
-    expect(await dumpDatabase(app.database)).toEqual(before);
-  });
-
-  test('closing a changed form asks first', async () => {
-    await openFormWithLine(SALE_FORM, '3');
-
-    await tap('Close');
-    await tap('Keep editing');
-
-    expect(getInput('Quantity of Fig candle')).toHaveDisplayValue('3');
-  });
-
-  test('Discard leaves the form', async () => {
-    await openFormWithLine(SALE_FORM, '3');
-
-    await tap('Close');
-    await tap('Discard');
-
-    expect(app.getPathname()).toBe('/');
-  });
-});
-
-describe('editing', () => {
-  beforeEach(async () => {
-    await addMovements(app.database, { type: 'sale', ...shelf, quantity: 3 });
-    await addProduct(app.database, { name: 'Oat soap', costPrice: 300, sellPrice: 900 });
-  });
-
-  test('the seller can correct the cost snapshot', async () => {
-    await app.launch('/movements/2');
-
-    await typeInto('Unit cost', '40');
-    await tap('Save sale');
-
-    expect(screen.getByLabelText('Profit: $120.00')).toBeOnTheScreen();
-  });
-
-  test('another product brings its own cost', async () => {
-    await app.launch('/movements/2');
-
-    await chooseOption('Product', 'Oat soap');
-
-    expect(getInput('Unit cost')).toHaveDisplayValue('3.00');
-  });
-
-  test('an edit offers no Undo', async () => {
-    await app.launch('/movements/2');
-
-    await typeInto('Quantity of Fig candle', '4');
-    await tap('Save sale');
-
-    expect(screen.getByText('Sale saved')).toBeOnTheScreen();
-    expect(queryControls('Undo')).toEqual([]);
-  });
-
-  test('an edit that makes stock negative names the product and the shop', async () => {
-    await app.launch('/movements/1');
-
-    await typeInto('Quantity of Fig candle', '2');
-    await tap('Save restock');
-
-    expect(screen.getByText('This would leave Fig candle 1 short at Shop A')).toBeOnTheScreen();
   });
 });

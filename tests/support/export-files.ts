@@ -5,10 +5,14 @@ import { readBackup } from '@/db/backup/read-backup';
 import { restoreBackup } from '@/db/backup/restore-backup';
 import { writeBackup } from '@/db/backup/write-backup';
 import { SCHEMA_VERSION } from '@/db/migrations';
+import { updateSettings } from '@/db/repos/settings';
 import { RECORD_TABLES } from '@/db/tables';
 import { formatManifest, parseManifest, updateChecksum } from '@/lib/backup/manifest';
 import { collectBytes } from '@/lib/files';
 
+import { addStockedShelf, openTestDatabase } from './test-database';
+
+export const BACKUP_SHOP_NAMES = ['Backup 1', 'Backup 2', 'Backup 3'];
 export const BACKUP_TIMESTAMP = '2027-01-20T08:30:00.000Z';
 
 /** Returns the rows of a CSV file as objects keyed by header. */
@@ -18,6 +22,14 @@ export function parseCsv(bytes) {
 
 export function createBackupFile(database) {
   return collectBytes((write) => writeBackup(database, { timestamp: BACKUP_TIMESTAMP, write }));
+}
+
+/** Returns a backup of BACKUP_SHOP_NAMES, each with stock, in yen. */
+export async function createThreeShopBackup() {
+  const database = await openTestDatabase();
+  await updateSettings(database, { currencySymbol: '¥', currencyDecimals: 0 });
+  for (const name of BACKUP_SHOP_NAMES) await addStockedShelf(database, { shop: { name } });
+  return createBackupFile(database);
 }
 
 export async function restoreBackupFile(database, bytes) {

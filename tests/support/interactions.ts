@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { type Href, router } from 'expo-router';
-import { AppState, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { toLocalNoon } from '@/lib/dates';
 
@@ -104,5 +104,21 @@ export async function navigateTo(url) {
 export async function returnToForeground() {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
   act(() => listeners.forEach(([, listener]) => listener('active')));
+  await settleApp();
+}
+
+export async function openSettings(app) {
+  await app.launch();
+  await tap('Settings');
+}
+
+/** Taps a control that opens the file picker, and answers it with `content`. */
+export async function pickFile(app, controlName, content) {
+  app.services.files.queuePickedFile('file', content);
+  await tap(controlName);
+}
+
+export async function pressAndroidBackButton() {
+  act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
   await settleApp();
 }

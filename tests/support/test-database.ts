@@ -80,6 +80,17 @@ export async function addStockedShelf(
   return shelf;
 }
 
+/** Delivers 12 units, and sells 1 on 15 December and 3 on 10 January at 100.00 each. */
+export async function addShelfWithSales(database) {
+  const shelf = await addStockedShelf(database, { date: '2026-12-01' });
+  await addMovements(
+    database,
+    { type: 'sale', ...shelf, quantity: 1, date: '2026-12-15' },
+    { type: 'sale', ...shelf, quantity: 3, date: '2027-01-10' },
+  );
+  return shelf;
+}
+
 export async function getShelfQuantity(database, { shopId, productId }) {
   const stock = await listStockAtShop(database, shopId);
   return stock.find((row) => row.productId === productId)?.quantity ?? 0;
