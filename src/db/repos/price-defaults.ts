@@ -1,13 +1,13 @@
 import { indexBy, uniqueBy } from '@/lib/collections';
 import { RecordNotFoundError } from '@/lib/errors';
 import {
-  hasUnitPrice,
   type MinorUnits,
   type MovementInput,
   type PriceSnapshot,
   serializeStockKey,
   type StockKey,
 } from '@/lib/model';
+import { completeSnapshot, hasOmittedValue } from '@/lib/price-snapshot';
 
 import type { SqlExecutor } from '../connection';
 import { STOCK_KEY_LIST, toStockKeyList } from '../sql';
@@ -55,22 +55,17 @@ export async function applyPriceDefaults<Input extends Omit<MovementInput, 'quan
   executor: SqlExecutor,
   inputs: readonly Input[],
 ): Promise<(Input & PriceSnapshot)[]> {
-  const refunds = inputs.filter((input) => input.type === 'refund');
-  const currentPrices = await getPriceDefaults(executor, SELECT_CURRENT_PRICES, inputs);
+  const incompleteInputs = inputs.filter(hasOmittedValue);
+  const refunds = incompleteInputs.filter((input) => input.type === 'refund');
+  const currentPrices = await getPriceDefaults(executor, SELECT_CURRENT_PRICES, incompleteInputs);
   const latestSalePrices = await getPriceDefaults(executor, SELECT_LATEST_SALE_PRICES, refunds);
 
-  return inputs.map((input) => {
+  function getDefaults(input: Input): PriceDefaults {
     const key = serializeStockKey(input);
     const defaults = (input.type === 'refund' ? latestSalePrices.get(key) : null) ?? currentPrices.get(key);
     if (!defaults) throw new RecordNotFoundError('shops or products', key);
-    const isPriced = hasUnitPrice(input.type);
-    return {
-      ...input,
-      unitPrice: isPriced ? (input.unitPrice ?? defaults.unitPrice) : null,
-      unitCost: input.unitCost ?? defaults.unitCost,
-      commissionBasisPoints: isPriced
-        ? (input.commissionBasisPoints ?? defaults.commissionBasisPoints)
-        : null,
-    };
-  });
+    return defaults;
+  }
+
+  return inputs.map((input) => ({ ...input, ...completeSnapshot(input, () => getDefaults(input)) }));
 }

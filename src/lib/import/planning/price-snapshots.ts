@@ -1,5 +1,6 @@
 import { indexBy } from '../../collections';
-import { hasUnitPrice, type MovementInput, type PriceSnapshot, serializeStockKey } from '../../model';
+import { type MovementInput, type PriceSnapshot, serializeStockKey } from '../../model';
+import { completeSnapshot, hasOmittedValue } from '../../price-snapshot';
 import { mapInChunks, uniqueByInChunks } from '../chunks';
 import type { PlannedMovement } from '../plan';
 import type { PriceKey } from '../stored-records';
@@ -7,11 +8,6 @@ import type { PlanningContext } from './planning-context';
 
 function serializePriceKey(key: PriceKey): string {
   return `${key.type}:${serializeStockKey(key)}`;
-}
-
-function hasOmittedValue({ type, unitPrice, unitCost, commissionBasisPoints }: MovementInput): boolean {
-  const values = hasUnitPrice(type) ? [unitPrice, unitCost, commissionBasisPoints] : [unitCost];
-  return values.some((value) => value === null || value === undefined);
 }
 
 /**
@@ -34,9 +30,8 @@ export async function fillPriceSnapshots(
   return mapInChunks(movements, progress.fillPrices, (movement) => {
     const { type, shopId, productId, quantity, date, note } = movement;
     const latestSale = type === 'refund' ? latestSales.get(serializeStockKey(movement)) : undefined;
-    // A movement that has no defaults has no omitted value either.
-    const defaults = latestSale ?? (storedDefaults.get(serializePriceKey(movement)) as PriceSnapshot);
-    const isPriced = hasUnitPrice(type);
+    const getDefaults = () =>
+      latestSale ?? (storedDefaults.get(serializePriceKey(movement)) as PriceSnapshot);
     const plannedMovement = {
       type,
       shopId,
@@ -44,11 +39,7 @@ export async function fillPriceSnapshots(
       quantity,
       date,
       note,
-      unitPrice: isPriced ? (movement.unitPrice ?? defaults.unitPrice) : null,
-      unitCost: movement.unitCost ?? defaults.unitCost,
-      commissionBasisPoints: isPriced
-        ? (movement.commissionBasisPoints ?? defaults.commissionBasisPoints)
-        : null,
+      ...completeSnapshot(movement, getDefaults),
     };
     if (type === 'sale') latestSales.set(serializeStockKey(movement), plannedMovement);
     return plannedMovement;
