@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { type Browser, chromium } from 'playwright-core';
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from 'playwright-core';
 
+const ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -17,5 +18,20 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({ executablePath: findChromium(), args: ARGUMENTS });
+}
+
+/**
+ * Keeps its storage in `profileDirectory`. Any other context is private, and reads each database page
+ * through another process, which is far slower than a file.
+ */
+export function launchPersistentChromium(
+  profileDirectory: string,
+  options: BrowserContextOptions,
+): Promise<BrowserContext> {
+  return chromium.launchPersistentContext(profileDirectory, {
+    ...options,
+    executablePath: findChromium(),
+    args: ARGUMENTS,
+  });
 }

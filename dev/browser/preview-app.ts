@@ -1,4 +1,4 @@
-import type { Browser, Locator } from 'playwright-core';
+import type { Browser, BrowserContext, BrowserContextOptions, Locator } from 'playwright-core';
 
 import { createI18n } from '@/lib/i18n';
 import type { Language } from '@/locales';
@@ -20,15 +20,27 @@ const WAIT_UNTIL_LOADED = `(async () => {
   return performance.now();
 })()`;
 
-export type PreviewApp = Awaited<ReturnType<typeof openPreviewApp>>;
+export type PreviewApp = Awaited<ReturnType<typeof openPreviewPage>>;
 
-/** Opens a page with its own empty storage, and returns ways to drive the app in it as a seller would. */
-export async function openPreviewApp(browser: Browser, baseUrl: string, language: Language = 'en') {
-  const context = await browser.newContext({
+export function getContextOptions(language: Language): BrowserContextOptions {
+  return {
     locale: BROWSER_LOCALES[language],
     viewport: { width: 390, height: 844 },
     reducedMotion: 'reduce',
-  });
+  };
+}
+
+/** Opens the app with its own empty storage. */
+export async function openPreviewApp(
+  browser: Browser,
+  baseUrl: string,
+  language: Language = 'en',
+): Promise<PreviewApp> {
+  return openPreviewPage(await browser.newContext(getContextOptions(language)), baseUrl, language);
+}
+
+/** Opens a page in `context`, and returns ways to drive the app in it as a seller would. */
+export async function openPreviewPage(context: BrowserContext, baseUrl: string, language: Language) {
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   const consoleErrors: string[] = [];
