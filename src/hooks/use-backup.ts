@@ -6,8 +6,10 @@ import { useServices } from '@/context/services-context';
 import { countRows } from '@/db/backup/table-info';
 import { markBackedUp, writeBackup } from '@/db/backup/write-backup';
 import { isDamagedDatabaseError } from '@/lib/error-messages';
+import type { IsoTimestamp } from '@/lib/model';
 import { restoreIntoNewDatabase, restoreWithPreRestoreBackup } from '@/services/restore';
 
+import { useConfirm } from './use-confirm';
 import { useGetWriteContext } from './use-database-mutation';
 import { useDatabaseQuery, useInvalidateQueries } from './use-database-query';
 import { useNotifySaved } from './use-notify-saved';
@@ -42,7 +44,21 @@ export function useBackup() {
   const database = useDatabase();
   const getWriteContext = useGetWriteContext();
   const invalidateQueries = useInvalidateQueries();
+  const confirm = useConfirm();
   const { shareFile, ...status } = useShareFile();
+
+  /** The share sheet closes in the same way whether or not the file went anywhere. */
+  async function recordBackupIfSaved(timestamp: IsoTimestamp): Promise<void> {
+    const isSaved = await confirm({
+      title: t('backup.create.saved.title'),
+      message: t('backup.create.saved.message'),
+      confirmLabel: t('backup.create.saved.confirm'),
+      dismissLabel: t('backup.create.saved.dismiss'),
+    });
+    if (!isSaved) return;
+    await markBackedUp(database, timestamp);
+    await invalidateQueries(['settings']);
+  }
 
   function shareBackup(): Promise<void> {
     const { timestamp, today } = getWriteContext();
@@ -51,10 +67,7 @@ export function useBackup() {
       extension: 'zip',
       premiumReason: 'backup',
       writeContent: (write, onProgress) => writeBackup(database, { timestamp, write, onProgress }),
-      async onShared() {
-        await markBackedUp(database, timestamp);
-        await invalidateQueries(['settings']);
-      },
+      onShared: () => recordBackupIfSaved(timestamp),
     });
   }
 

@@ -41,7 +41,7 @@ function formatCell(cell: CsvCell): string | null {
 export function formatCsvRows(rows: readonly (readonly CsvCell[])[]): string {
   if (rows.length === 0) return '';
   // A spreadsheet set to another separator would split unquoted text there and could expose a formula.
-  const quotes = (cell: string) => /^'|[;\t]/.test(cell);
+  const needsQuotes = (cell: string) => /^'|[;\t]/.test(cell);
   const cells = rows.map((row) => row.map(formatCell));
-  return Papa.unparse(cells, { newline: LINE_END, quotes }) + LINE_END;
+  return Papa.unparse(cells, { newline: LINE_END, quotes: needsQuotes }) + LINE_END;
 }

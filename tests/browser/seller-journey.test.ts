@@ -142,7 +142,9 @@ async function openLastMonthReport(app) {
 async function createBackup(app) {
   const { t } = app;
   for (const key of ['common.tabs.home', 'settings.title', 'backup.title']) await app.tap(t(key));
-  return downloadFile(app, t('backup.create.action'));
+  const file = await downloadFile(app, t('backup.create.action'));
+  await app.tap(t('backup.create.saved.confirm'));
+  return file;
 }
 
 async function restoreBackup(app, { name, content }) {

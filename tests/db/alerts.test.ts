@@ -31,7 +31,7 @@ beforeEach(() => resetDatabase());
 const getOverview = (overrides) =>
   getAlertOverview(database, { today: TODAY, isPremium: false, ...overrides });
 const listAlerts = async (overrides) => (await getOverview(overrides)).alerts;
-const sell = (daysAgo, overrides) =>
+const addSale = (daysAgo, overrides) =>
   addMovements(database, {
     type: 'sale',
     ...shelf,
@@ -39,7 +39,8 @@ const sell = (daysAgo, overrides) =>
     date: addDays(TODAY, -daysAgo),
     ...overrides,
   });
-const pay = (amount, overrides) => addPayment(database, { shopId: shelf.shopId, amount, ...overrides });
+const addShopPayment = (amount, overrides) =>
+  addPayment(database, { shopId: shelf.shopId, amount, ...overrides });
 
 describe('the oldest unpaid sale', () => {
   it('is the first one that the payments do not cover', () =>
@@ -49,8 +50,8 @@ describe('the oldest unpaid sale', () => {
         fc.integer({ min: 1, max: 84000 }),
         async (ages, paidAmount) => {
           await resetDatabase();
-          for (const daysAgo of ages) await sell(daysAgo);
-          await pay(paidAmount);
+          for (const daysAgo of ages) await addSale(daysAgo);
+          await addShopPayment(paidAmount);
           const expectedAge = [...ages].sort((first, second) => second - first)[
             Math.floor(paidAmount / 7000)
           ];
@@ -63,16 +64,16 @@ describe('the oldest unpaid sale', () => {
     ));
 
   it('is not a sale whose rounded share was paid', async () => {
-    await sell(60, { unitPrice: 645 });
-    await pay(451);
-    await sell(2, { unitPrice: 645 });
+    await addSale(60, { unitPrice: 645 });
+    await addShopPayment(451);
+    await addSale(2, { unitPrice: 645 });
     expect((await getOverview()).oldestUnpaidDate).toBe('2027-01-26');
   });
 
   it('is a sale with one minor unit left to pay', async () => {
-    await sell(60);
-    await sell(2);
-    await pay(6999);
+    await addSale(60);
+    await addSale(2);
+    await addShopPayment(6999);
     expect((await getOverview()).oldestUnpaidDate).toBe('2026-11-29');
   });
 
@@ -81,31 +82,31 @@ describe('the oldest unpaid sale', () => {
     [1, '2026-01-03'],
     [2, '2026-10-20'],
   ])('is found for a shop with no payments and %i refunds', async (refundCount, expectedDate) => {
-    for (const daysAgo of [400, 390, 100, 5]) await sell(daysAgo);
-    for (let index = 0; index < refundCount; index += 1) await sell(1, { type: 'refund' });
+    for (const daysAgo of [400, 390, 100, 5]) await addSale(daysAgo);
+    for (let index = 0; index < refundCount; index += 1) await addSale(1, { type: 'refund' });
     expect((await getOverview()).oldestUnpaidDate).toBe(expectedDate);
   });
 
   it('can be an opening balance', async () => {
-    await pay(500, { kind: 'adjustment', note: 'Opening balance', date: '2026-03-01' });
-    await sell(2);
+    await addShopPayment(500, { kind: 'adjustment', note: 'Opening balance', date: '2026-03-01' });
+    await addSale(2);
     expect((await getOverview()).oldestUnpaidDate).toBe('2026-03-01');
   });
 });
 
 it("does not let one shop's credit hide another shop's debt", async () => {
-  await sell(0);
-  await pay(9000, { shopId: await addShop(database, { name: 'Shop B' }) });
+  await addSale(0);
+  await addShopPayment(9000, { shopId: await addShop(database, { name: 'Shop B' }) });
   expect((await getOverview()).receivableTotal).toBe(7000);
 });
 
 it('does not report a sale that is unpaid for exactly 30 days', async () => {
-  await sell(30);
+  await addSale(30);
   expect(await listAlerts()).toEqual([]);
 });
 
 it('reports a sale that is unpaid for 31 days', async () => {
-  await sell(31);
+  await addSale(31);
   expect(await listAlerts()).toMatchObject([{ kind: 'overdueBalance', balance: 7000, unpaidDayCount: 31 }]);
 });
 
@@ -117,7 +118,7 @@ it('reports active products at or below their threshold', async () => {
 });
 
 it('reports a shelf that a recent sale emptied', async () => {
-  await sell(3, { quantity: 12 });
+  await addSale(3, { quantity: 12 });
   expect(await listAlerts()).toMatchObject([{ kind: 'soldOut', productNames: ['Fig candle'] }]);
 });
 

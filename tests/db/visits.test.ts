@@ -37,8 +37,9 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
     });
   });
 
-  const visit = (values) => addVisit(database, shelf, values);
-  const undo = (id) => runWrite(database, (transaction, context) => undoVisit(transaction, id, context));
+  const addShelfVisit = (values) => addVisit(database, shelf, values);
+  const undoSavedVisit = (id) =>
+    runWrite(database, (transaction, context) => undoVisit(transaction, id, context));
   const getBalance = () => getReceivableBalance(database, shelf.shopId);
   const listOfType = async (type) => (await getMovementPage(database, { type })).entries;
   const listSheetProductIds = async () =>
@@ -55,35 +56,35 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
 
   describe('saving', () => {
     it('sells the expected units that were neither counted nor lost', async () => {
-      await visit({ countedQuantity: 4, lostQuantity: 1 });
+      await addShelfVisit({ countedQuantity: 4, lostQuantity: 1 });
       expect(await listOfType('sale')).toMatchObject([{ quantity: 5, unitPrice: 10000 }]);
     });
 
     it('sells nothing when the count is empty', async () => {
-      await visit({ refillQuantity: 2 });
+      await addShelfVisit({ refillQuantity: 2 });
       expect(await getShelfQuantity(database, shelf)).toBe(12);
     });
 
     it('treats returned units as part of the count', async () => {
-      await visit({ countedQuantity: 4, returnedQuantity: 3 });
+      await addShelfVisit({ countedQuantity: 4, returnedQuantity: 3 });
       expect(await listOfType('sale')).toMatchObject([{ quantity: 6 }]);
       expect(await getShelfQuantity(database, shelf)).toBe(1);
     });
 
     it('sells at the shop price', async () => {
       await runWrite(database, (transaction) => setShopPrice(transaction, { ...shelf, sellPrice: 12000 }));
-      await visit({ countedQuantity: 9 });
+      await addShelfVisit({ countedQuantity: 9 });
       expect(await listOfType('sale')).toMatchObject([{ unitPrice: 12000 }]);
     });
 
     it('sells at a price entered for this visit', async () => {
-      await visit({ countedQuantity: 9, unitPrice: 8000 });
+      await addShelfVisit({ countedQuantity: 9, unitPrice: 8000 });
       expect(await listOfType('sale')).toMatchObject([{ unitPrice: 8000 }]);
     });
 
     it('asks 4.51 and then 4.52 for two sales of 6.45 at 30%', async () => {
       await changeProduct({ sellPrice: 645 });
-      const ids = [await visit({ countedQuantity: 9 }), await visit({ countedQuantity: 8 })];
+      const ids = [await addShelfVisit({ countedQuantity: 9 }), await addShelfVisit({ countedQuantity: 8 })];
       const summaries = await Promise.all(ids.map((id) => getVisitSummary(database, id)));
       expect(summaries.map(({ totals }) => totals.sellerShare)).toEqual([451, 452]);
     });
@@ -110,36 +111,36 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
       ],
       ['a count made before a stock change', { countedQuantity: 4, expectedQuantity: 9 }, 'staleCount'],
     ])('rejects %s', async (_, values, problem) => {
-      await expect(visit(values)).rejects.toMatchObject({ details: { problem } });
+      await expect(addShelfVisit(values)).rejects.toMatchObject({ details: { problem } });
     });
 
     it('writes nothing when the payment is invalid', async () => {
       const expectedDump = await dumpDatabase(database);
-      await expect(visit({ countedQuantity: 4, paymentAmount: -1 })).rejects.toThrow();
+      await expect(addShelfVisit({ countedQuantity: 4, paymentAmount: -1 })).rejects.toThrow();
       expect(await dumpDatabase(database)).toEqual(expectedDump);
     });
   });
 
   describe('a count above the expected quantity', () => {
-    beforeEach(() => visit({ countedQuantity: 6, today: '2027-01-14' }));
+    beforeEach(() => addShelfVisit({ countedQuantity: 6, today: '2027-01-14' }));
 
     it("reduces the previous visit's sale after a miscount", async () => {
-      await visit({ countedQuantity: 7, surplusReason: 'miscount' });
+      await addShelfVisit({ countedQuantity: 7, surplusReason: 'miscount' });
       expect(await listOfType('sale')).toMatchObject([{ quantity: 3, date: '2027-01-14' }]);
     });
 
     it('reports the correction as a negative share', async () => {
-      const id = await visit({ countedQuantity: 7, surplusReason: 'miscount' });
+      const id = await addShelfVisit({ countedQuantity: 7, surplusReason: 'miscount' });
       expect((await getVisitSummary(database, id)).totals.sellerShare).toBe(-7000);
     });
 
     it('takes an unrecorded delivery from on-hand stock', async () => {
-      await visit({ countedQuantity: 8, surplusReason: 'delivery' });
+      await addShelfVisit({ countedQuantity: 8, surplusReason: 'delivery' });
       expect(await getOnHandQuantity(database, shelf.productId)).toBe(8);
     });
 
     it('keeps an unrecorded delivery apart from the refill in the summary', async () => {
-      const id = await visit({ countedQuantity: 8, surplusReason: 'delivery', refillQuantity: 3 });
+      const id = await addShelfVisit({ countedQuantity: 8, surplusReason: 'delivery', refillQuantity: 3 });
       expect((await getVisitSummary(database, id)).lines).toMatchObject([
         { deliveredQuantity: 2, refillQuantity: 3 },
       ]);
@@ -147,7 +148,7 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
 
     it('refunds at the price of the latest sale', async () => {
       await changeProduct({ sellPrice: 99900 });
-      await visit({ countedQuantity: 7, surplusReason: 'refund' });
+      await addShelfVisit({ countedQuantity: 7, surplusReason: 'refund' });
       expect(await getBalance()).toBe(21000);
     });
   });
@@ -155,7 +156,9 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
   describe('undoing', () => {
     it('removes the movements, the counts and the payment', async () => {
       const { sqlite_sequence: _, ...expectedDump } = await dumpDatabase(database);
-      await undo(await visit({ countedQuantity: 4, refillQuantity: 6, lostQuantity: 1, paymentAmount: 100 }));
+      await undoSavedVisit(
+        await addShelfVisit({ countedQuantity: 4, refillQuantity: 6, lostQuantity: 1, paymentAmount: 100 }),
+      );
       expect(await dumpDatabase(database)).toMatchObject(expectedDump);
     });
 
@@ -163,10 +166,10 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
       ['reduced', 7],
       ['deleted', 10],
     ])('restores a sale that a correction %s', async (_, countedQuantity) => {
-      await visit({ countedQuantity: 6, unitPrice: 9000, today: '2027-01-14' });
+      await addShelfVisit({ countedQuantity: 6, unitPrice: 9000, today: '2027-01-14' });
       const [{ batchId }] = await listOfType('sale');
       await changeProduct({ costPrice: 1 });
-      await undo(await visit({ countedQuantity, surplusReason: 'miscount' }));
+      await undoSavedVisit(await addShelfVisit({ countedQuantity, surplusReason: 'miscount' }));
       expect(await listOfType('sale')).toMatchObject([
         { batchId, quantity: 4, unitPrice: 9000, unitCost: 5000, date: '2027-01-14' },
       ]);
@@ -175,14 +178,14 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
     it('returns corrected units to the visited shop after their sale was moved to another', async () => {
       const shopId = await addShop(database, { name: 'Shop B', commissionBasisPoints: 3000 });
       await addMovements(database, { type: 'restock', ...shelf, shopId, quantity: 5 });
-      await visit({ countedQuantity: 6, today: '2027-01-14' });
-      const id = await visit({ countedQuantity: 7, surplusReason: 'miscount' });
+      await addShelfVisit({ countedQuantity: 6, today: '2027-01-14' });
+      const id = await addShelfVisit({ countedQuantity: 7, surplusReason: 'miscount' });
       const [sale] = await listOfType('sale');
       await runWrite(database, (transaction, context) =>
         updateMovement(transaction, { id: sale.id, changes: { shopId } }, context),
       );
 
-      await undo(id);
+      await undoSavedVisit(id);
 
       expect(await listOfType('sale')).toMatchObject([
         { shopId: shelf.shopId, quantity: 1 },
@@ -191,31 +194,31 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
     });
 
     it('is refused while the shop has a later visit', async () => {
-      const id = await visit({ countedQuantity: 6 });
-      await visit({ countedQuantity: 5 });
-      await expect(undo(id)).rejects.toMatchObject({ reason: 'laterVisitExists' });
+      const id = await addShelfVisit({ countedQuantity: 6 });
+      await addShelfVisit({ countedQuantity: 5 });
+      await expect(undoSavedVisit(id)).rejects.toMatchObject({ reason: 'laterVisitExists' });
     });
 
     it('is refused when the refill has since been sold', async () => {
-      const id = await visit({ refillQuantity: 5 });
+      const id = await addShelfVisit({ refillQuantity: 5 });
       await addMovements(database, { type: 'sale', ...shelf, quantity: 12 });
-      await expect(undo(id)).rejects.toThrow(InsufficientStockError);
+      await expect(undoSavedVisit(id)).rejects.toThrow(InsufficientStockError);
     });
   });
 
   describe('the sheet', () => {
     it('lists a product that sold out recently', async () => {
-      await visit({ countedQuantity: 0, today: '2027-01-01' });
+      await addShelfVisit({ countedQuantity: 0, today: '2027-01-01' });
       expect(await listSheetProductIds()).toEqual([shelf.productId]);
     });
 
     it('omits a product that sold out long ago', async () => {
-      await visit({ countedQuantity: 0, today: '2026-07-01' });
+      await addShelfVisit({ countedQuantity: 0, today: '2026-07-01' });
       expect(await listSheetProductIds()).toEqual([]);
     });
 
     it('omits a product whose last units were taken back', async () => {
-      await visit({ countedQuantity: 4, returnedQuantity: 4 });
+      await addShelfVisit({ countedQuantity: 4, returnedQuantity: 4 });
       expect(await listSheetProductIds()).toEqual([]);
     });
 
@@ -225,7 +228,7 @@ describe.each(['integer', 'real'])('visits with numbers bound as %s', (numberBin
     });
 
     it('has no draft after the visit is saved', async () => {
-      await visit(await saveDraft({ countedQuantity: 3 }));
+      await addShelfVisit(await saveDraft({ countedQuantity: 3 }));
       expect(await listDraftEntries(database, shelf.shopId)).toEqual([]);
     });
   });

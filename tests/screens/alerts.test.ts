@@ -2,7 +2,7 @@ import { getVisibleText, tap } from '../support/interactions';
 import { addMovements, addProduct, addStockedShelf } from '../support/test-database';
 import { createStockedApp } from '../support/visit-steps';
 
-const sell = (app, values) => addMovements(app.database, { type: 'sale', ...app.shelf, ...values });
+const addSale = (app, values) => addMovements(app.database, { type: 'sale', ...app.shelf, ...values });
 const addLowProduct = (app) => addProduct(app.database, { name: 'Oat soap', openingOnHand: 0 });
 
 it('hides "Needs attention" when there is nothing in it', async () => {
@@ -11,8 +11,8 @@ it('hides "Needs attention" when there is nothing in it', async () => {
 });
 
 it.each([
-  ['Shop A has not paid', '/shops/1/statement', (app) => sell(app, { quantity: 1, date: '2026-12-01' })],
-  ['Sold out at Shop A', '/shops/1/visit', (app) => sell(app, { quantity: 10 })],
+  ['Shop A has not paid', '/shops/1/statement', (app) => addSale(app, { quantity: 1, date: '2026-12-01' })],
+  ['Sold out at Shop A', '/shops/1/visit', (app) => addSale(app, { quantity: 10 })],
   ['1 product is low', '/products', addLowProduct],
 ])('leads from "%s" to %s', async (title, expectedPathname, addCause) => {
   const app = await createStockedApp();
@@ -35,7 +35,7 @@ it('reaches the alerts that Home has no room for', async () => {
   await addLowProduct(app);
   for (const name of ['Shop B', 'Shop C', 'Shop D']) {
     const shelf = await addStockedShelf(app.database, { date: '2026-11-01', shop: { name } });
-    await sell(app, { ...shelf, quantity: 1, date: '2026-12-01' });
+    await addSale(app, { ...shelf, quantity: 1, date: '2026-12-01' });
   }
   await app.launch('/');
   await tap('See all 4');

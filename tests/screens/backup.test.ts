@@ -29,9 +29,19 @@ test('shows the date of the backup, and that nothing has changed since', async (
   await launchWithShop('/data', { isPremium: true });
 
   await tap('Back up now');
+  await tap('Yes, it is saved');
 
   expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
   expect(screen.getByText('Nothing has changed since')).toBeOnTheScreen();
+});
+
+test('does not count a backup that the seller did not save', async () => {
+  await launchWithShop('/data', { isPremium: true });
+
+  await tap('Back up now');
+  await tap('Not yet');
+
+  expect(await getSettings(app.database)).toMatchObject({ lastBackupAt: null });
 });
 
 test('does not count a backup that could not be shared', async () => {

@@ -75,13 +75,21 @@ it('takes the period of an undated report from the date fields', async () => {
   expect((await dumpDatabase(app.database)).movements.at(-1).date).toBe('2026-12-20');
 });
 
-it('lists invalid rows by number, and skips them on request', async () => {
-  await chooseFile(buildDatedReport(['2027-01-05', 1, 70], ['2027-01-06', '1.5', 70]));
-  await confirmAmounts();
-  await tap('1 row cannot be read');
-  expect(getVisibleText()).toContain('Row 3 | Quantity “1.5”: This is not a whole number');
-  await tap('Skip this row');
-  expect(getControl('Import 1 sale')).toBeEnabled();
+describe('with an invalid row', () => {
+  beforeEach(async () => {
+    await chooseFile(buildDatedReport(['2027-01-05', 1, 70], ['2027-01-06', '1.5', 70]));
+    await confirmAmounts();
+    await tap('1 row cannot be read');
+  });
+
+  it('lists the row by number', () => {
+    expect(getVisibleText()).toContain('Row 3 | Quantity “1.5”: This is not a whole number');
+  });
+
+  it('skips the row on request', async () => {
+    await tap('Skip this row');
+    expect(getControl('Import 1 sale')).toBeEnabled();
+  });
 });
 
 it('offers to add the missing delivery', async () => {
@@ -92,13 +100,21 @@ it('offers to add the missing delivery', async () => {
   expect(await getTotals(app.database)).toMatchObject({ unitsSold: 15, unitsAtShops: 0, unitsOnHand: 5 });
 });
 
-it('shows the comparison with recorded sales and adds the excess', async () => {
-  await addMovements(app.database, { type: 'sale', ...shelf, quantity: 5, date: '2027-01-08' });
-  await chooseFile(buildDatedReport(['2027-01-05', 3, 300], ['2027-01-12', 3, 300]));
-  await confirmAmounts();
-  expect(getVisibleText()).toContain('Fig candle | Report 6 · already recorded 5 | +1');
-  await tap('Import 1 sale');
-  expect((await getTotals(app.database)).unitsSold).toBe(6);
+describe('with recorded sales in its period', () => {
+  beforeEach(async () => {
+    await addMovements(app.database, { type: 'sale', ...shelf, quantity: 5, date: '2027-01-08' });
+    await chooseFile(buildDatedReport(['2027-01-05', 3, 300], ['2027-01-12', 3, 300]));
+    await confirmAmounts();
+  });
+
+  it('shows the comparison', () => {
+    expect(getVisibleText()).toContain('Fig candle | Report 6 · already recorded 5 | +1');
+  });
+
+  it('adds the excess', async () => {
+    await tap('Import 1 sale');
+    expect((await getTotals(app.database)).unitsSold).toBe(6);
+  });
 });
 
 it('matches a product that is created from the preview', async () => {

@@ -68,7 +68,7 @@ export async function createTestApp({
   }
 
   let rendered = null;
-  function render(url = '/') {
+  function renderApp(url = '/') {
     if (rendered) screen.unmount();
     jest.mocked(AppState.addEventListener).mockClear();
     const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
@@ -82,7 +82,7 @@ export async function createTestApp({
     statements: sqlite.statements,
     getPathname: () => rendered.getPathname(),
     async launch(url) {
-      render(url);
+      renderApp(url);
       await settleApp();
     },
   };

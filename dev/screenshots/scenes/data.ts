@@ -22,6 +22,7 @@ async function showCustomRange(app: PreviewApp, dayCount: number): Promise<void>
 
 async function downloadBackup({ t, tap, page }: PreviewApp): Promise<Uint8Array> {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(t('backup.create.action'))]);
+  await tap(t('backup.create.saved.confirm'));
   return readFile(await download.path());
 }
 
@@ -99,6 +100,12 @@ export default [
     name: 'data-progress',
     url: '/data',
     prepare: (app) => tapWithStalledReads(app, app.t('backup.create.action')),
+  },
+  {
+    name: 'data-backup-shared',
+    url: '/data',
+    prepare: (app) =>
+      app.tap(app.t('backup.create.action')).then(() => app.waitForText(app.t('backup.create.saved.title'))),
   },
   { name: 'data-error', url: '/data', modes: { sqlite: 'failReads' } },
   {

@@ -9,6 +9,12 @@ export default {
       'Save all your records in one file, and keep it away from this phone: in your cloud drive or your email.',
     action: 'Back up now',
     writing: 'Making the backup…',
+    saved: {
+      title: 'Did you save the backup?',
+      message: 'It counts once the file is somewhere off this phone.',
+      confirm: 'Yes, it is saved',
+      dismiss: 'Not yet',
+    },
     lastBackup: 'Last backup: {{date}}',
     noBackup: 'No backup yet',
     status: {

@@ -8,6 +8,12 @@ export default {
     description: '把全部记录存成一个文件，并保存到这部手机以外的地方，例如网盘或邮箱。',
     action: '立即备份',
     writing: '正在备份…',
+    saved: {
+      title: '备份文件保存好了吗？',
+      message: '文件保存到这部手机以外的地方，才算完成备份。',
+      confirm: '已保存',
+      dismiss: '还没有',
+    },
     lastBackup: '上次备份：{{date}}',
     noBackup: '尚未备份',
     status: {

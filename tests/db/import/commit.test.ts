@@ -24,7 +24,7 @@ import { addPayment } from '../../support/visits';
 
 const REPORT = buildDatedReport(['2027-01-05', 2, 200]);
 
-const undo = (database, result) => runWrite(database, (transaction) => undoImport(transaction, result));
+const undoResult = (database, result) => runWrite(database, (transaction) => undoImport(transaction, result));
 const markPaid = (database, result) =>
   runWrite(database, (transaction, context) => markImportPaid(transaction, result, 'Imported', context));
 
@@ -52,8 +52,8 @@ describe('committing', () => {
     const database = await openCatalogDatabase();
     const plan = await previewImport(database, 'movements', readFixture('movements.csv'));
     const previousDump = await dumpDatabase(database);
-    const cancel = () => Promise.reject(new OperationCancelledError());
-    await expect(commitPlan(database, plan, cancel)).rejects.toThrow(OperationCancelledError);
+    const cancelImport = () => Promise.reject(new OperationCancelledError());
+    await expect(commitPlan(database, plan, cancelImport)).rejects.toThrow(OperationCancelledError);
     expect(await dumpDatabase(database)).toEqual(previousDump);
   });
 });
@@ -63,7 +63,7 @@ describe('undoing', () => {
     const database = await openTestDatabase();
     await addProduct(database);
     const { result } = await runImport(database, 'products', readFixture('products.csv'));
-    await undo(database, result);
+    await undoResult(database, result);
     expect(await listProducts(database)).toMatchObject([{ name: 'Fig candle', sellPrice: 10000 }]);
   });
 
@@ -73,7 +73,7 @@ describe('undoing', () => {
     await addProduct(database);
     await addShop(database);
     await addMovements(database, { type: 'restock', shopId: '1', productId: '1', quantity: 1 });
-    await expect(undo(database, result)).rejects.toThrow(RecordInUseError);
+    await expect(undoResult(database, result)).rejects.toThrow(RecordInUseError);
   });
 
   it('removes the sales, the missing delivery and the payment', async () => {
@@ -81,7 +81,7 @@ describe('undoing', () => {
     const previousTotals = await getTotals(database);
     const { result } = await importReport(REPORT, { addMissingStock: true });
     await markPaid(database, result);
-    await undo(database, result);
+    await undoResult(database, result);
     expect(await getTotals(database)).toEqual(previousTotals);
     expect((await dumpDatabase(database)).payments).toEqual([]);
   });
@@ -90,7 +90,7 @@ describe('undoing', () => {
     const database = await openCatalogDatabase();
     const { result } = await runImport(database, 'opening-stock', readFixture('opening-stock.csv'));
     await addMovements(database, { type: 'sale', shopId: '1', productId: '1', quantity: 1 });
-    await expect(undo(database, result)).rejects.toThrow(InsufficientStockError);
+    await expect(undoResult(database, result)).rejects.toThrow(InsufficientStockError);
   });
 });
 
