@@ -3,7 +3,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 
 import { MonthHero } from './month-hero';
 
-/** Home with no figures yet, so that nothing moves when they arrive. */
+/** The layout of Home, with no figures yet. */
 export function HomeSkeleton() {
   return (
     <Skeleton
