@@ -98,8 +98,8 @@ async function insertMovements(
 }
 
 /**
- * The only path that inserts or edits movements. It applies the whole change and then validates the resulting
- * stock, so the order of the rows does not matter. Returns the ids of the inserted movements, in order.
+ * The only path that inserts or edits movements. It applies the whole change and then validates the
+ * resulting stock, so the order of the rows does not matter. Returns the ids of the inserted rows, in order.
  */
 export async function applyMovementChange(
   transaction: Transaction,
