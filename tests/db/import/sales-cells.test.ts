@@ -185,6 +185,11 @@ describe('amounts', () => {
     },
   );
 
+  it('does not take a count written as 8.0 for an amount', async () => {
+    const plan = await previewReport('Item,Sold,Stock left\nFig candle,2,8.0', { period: DECEMBER });
+    expect(plan.questions).toEqual([]);
+  });
+
   it('asks which of two equally named columns is meant', async () => {
     const plan = await previewReport('Item,Qty,Amount,Amount\nFig candle,2,48,34', { period: DECEMBER });
     expect(plan.questions).toEqual([{ type: 'column', field: 'amount' }]);

@@ -107,9 +107,9 @@ export function isNumberCell(cell: Cell): boolean {
   return canParseWith(digits, '.') || canParseWith(digits, ',');
 }
 
-/** Whether a cell can only be money: it has a currency, or one or two decimals. */
+/** Whether a cell can only be money: it has a currency or minor units. Some programs write a count as `8.0`. */
 export function isMoneyCell(cell: Cell): boolean {
   const text = String(cell);
-  const hasMinorUnits = /[.,]\d\d?$/.test(splitNumber(text, 'amount').digits);
+  const hasMinorUnits = /[.,](\d\d|[1-9])$/.test(splitNumber(text, 'amount').digits);
   return isNumberCell(cell) && (hasMinorUnits || UNITS.amount.test(text));
 }
