@@ -1,6 +1,6 @@
 import { deleteProduct, getProduct, listProducts, updateProduct } from '@/db/repos/products';
 import { deleteShop, getShop, listShops } from '@/db/repos/shops';
-import { DuplicateSkuError, RecordInUseError } from '@/lib/errors';
+import { DuplicateSkuError, RecordInUseError, RecordNotFoundError } from '@/lib/errors';
 
 import { addProduct, addShop, addStockedShelf, openTestDatabase, runWrite } from '../support/test-database';
 
@@ -73,4 +73,13 @@ describe('shops', () => {
       RecordInUseError,
     );
   });
+});
+
+test.each([
+  ['shop', deleteShop],
+  ['product', deleteProduct],
+])('rejects deleting a %s that does not exist', async (_name, deleteRecord) => {
+  const deletion = runWrite(database, (transaction) => deleteRecord(transaction, '99'));
+
+  await expect(deletion).rejects.toThrow(RecordNotFoundError);
 });

@@ -117,6 +117,8 @@ export async function updateProduct(
   if (previous.archived && !product.archived) await assertWithinFreeLimit(transaction, 'products', context);
 }
 
-export function deleteProduct(transaction: Transaction, id: Id): Promise<void> {
-  return deleteUnusedRecords(transaction, 'products', [id]);
+/** Throws RecordNotFoundError for an unknown `id`. */
+export async function deleteProduct(transaction: Transaction, id: Id): Promise<void> {
+  await getProduct(transaction, id);
+  await deleteUnusedRecords(transaction, 'products', [id]);
 }

@@ -82,6 +82,8 @@ export async function updateShop(
   if (previous.archived && !shop.archived) await assertWithinFreeLimit(transaction, 'shops', context);
 }
 
-export function deleteShop(transaction: Transaction, id: Id): Promise<void> {
-  return deleteUnusedRecords(transaction, 'shops', [id]);
+/** Throws RecordNotFoundError for an unknown `id`. */
+export async function deleteShop(transaction: Transaction, id: Id): Promise<void> {
+  await getShop(transaction, id);
+  await deleteUnusedRecords(transaction, 'shops', [id]);
 }
