@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from 'playwright-core';
 
-const ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+const LAUNCH_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -18,7 +18,7 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ARGUMENTS });
+  return chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS });
 }
 
 /**
@@ -32,6 +32,6 @@ export function launchPersistentChromium(
   return chromium.launchPersistentContext(profileDirectory, {
     ...options,
     executablePath: findChromium(),
-    args: ARGUMENTS,
+    args: LAUNCH_ARGUMENTS,
   });
 }

@@ -112,9 +112,6 @@ export const TEXT_VARIANTS = {
   tab: { fontSize: 11, fontWeight: '600' },
 } as const;
 
-/** Limits the system's text size where text cannot wrap or scroll: headers, table columns and totals. */
-export const MAX_COMPACT_FONT_SCALE = 1.5;
-
 export const SHADOWS = {
   card: '0 1px 3px rgba(15, 23, 42, 0.06)',
   raised: '0 8px 20px rgba(15, 23, 42, 0.2)',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-import { getInput, getVisibleText, tap } from '../support/interactions';
+import { getInput, getVisibleText, pressAndroidBackButton, tap } from '../support/interactions';
 import { addLine, openFormWithLine, SALE_FORM } from '../support/movement-steps';
 import { createTestApp } from '../support/test-app';
 import { addStockedShelf, dumpDatabase } from '../support/test-database';
@@ -56,6 +56,15 @@ test('closing a changed form asks first', async () => {
 
   await tap('Close');
   await tap('Keep editing');
+
+  expect(getInput('Quantity of Fig candle')).toHaveDisplayValue('3');
+});
+
+test('the back button on Android dismisses the question and keeps the form', async () => {
+  await openFormWithLine(app, SALE_FORM, '3');
+  await tap('Close');
+
+  await (Platform.OS === 'android' ? pressAndroidBackButton() : tap('Keep editing'));
 
   expect(getInput('Quantity of Fig candle')).toHaveDisplayValue('3');
 });

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useAppearance } from '@/context/appearance-context';
 import type { RowCounts } from '@/db/backup/table-info';
 import type { RestorePreviewData } from '@/hooks/use-restore-flow';
@@ -41,26 +41,15 @@ function ComparisonRow({ label, currentValue, backupValue, isDecrease }: Compari
   const spokenText = joinParts([label, currentText, `${t('backup.preview.inBackup')} ${backupValue}`], ', ');
   return (
     <View style={styles.row} accessible aria-label={spokenText}>
-      <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.label}>
+      <Text isCompact style={styles.label}>
         {label}
       </Text>
       {currentValue !== undefined && (
-        <Text
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          color="secondaryText"
-          isTabular
-          style={styles.value}
-        >
+        <Text isCompact color="secondaryText" isTabular style={styles.value}>
           {currentValue}
         </Text>
       )}
-      <Text
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        variant="strong"
-        color={isDecrease ? 'warning' : 'text'}
-        isTabular
-        style={styles.value}
-      >
+      <Text isCompact variant="strong" color={isDecrease ? 'warning' : 'text'} isTabular style={styles.value}>
         {backupValue}
       </Text>
     </View>
@@ -91,20 +80,10 @@ export function BackupSummary({ preview: { backup, fileName }, current }: Backup
         {current && (
           <View style={styles.row} aria-hidden>
             <View style={styles.label} />
-            <Text
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              variant="label"
-              color="secondaryText"
-              style={styles.value}
-            >
+            <Text isCompact variant="label" color="secondaryText" style={styles.value}>
               {t('backup.preview.onPhone')}
             </Text>
-            <Text
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              variant="label"
-              color="secondaryText"
-              style={styles.value}
-            >
+            <Text isCompact variant="label" color="secondaryText" style={styles.value}>
               {t('backup.preview.inBackup')}
             </Text>
           </View>

@@ -59,12 +59,12 @@ export function MonthHero({ monthTotals, totalReceivable, oldestUnpaidDate = nul
   const formatAmount = (amount?: MinorUnits) => (amount === undefined ? NO_FIGURE : formatMoney(amount));
   const profitText = formatAmount(monthTotals?.profit);
   const receivableText = formatAmount(totalReceivable);
-  const marginText =
+  const marginPercent =
     monthTotals && monthTotals.revenue > 0
-      ? t('home.margin', {
-          percent: formatInteger(calculatePercentage(monthTotals.profit, monthTotals.revenue) ?? 0),
-        })
-      : undefined;
+      ? calculatePercentage(monthTotals.profit, monthTotals.revenue)
+      : null;
+  const marginText =
+    marginPercent === null ? undefined : t('home.margin', { percent: formatInteger(marginPercent) });
 
   return (
     <HeroCard>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DATA_SET_APPEARANCE } from '@/components/export/data-set-appearance';
 import { excludeArchived, toShopOption } from '@/components/movements/catalog-options';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -26,10 +27,10 @@ import { formatTemplate, TEMPLATE_FIELDS } from '@/lib/import/templates';
 import { FlowFooter } from './flow-footer';
 
 const KIND_APPEARANCE: Record<ImportKind, { icon: IconName; tone: Tone }> = {
-  shops: { icon: 'storefront', tone: 'accent' },
-  products: { icon: 'cube', tone: 'violet' },
-  'opening-stock': { icon: 'layers', tone: 'amber' },
-  movements: { icon: 'swap-vertical', tone: 'blue' },
+  shops: DATA_SET_APPEARANCE.shops,
+  products: DATA_SET_APPEARANCE.products,
+  'opening-stock': DATA_SET_APPEARANCE.stock,
+  movements: DATA_SET_APPEARANCE.movements,
   sales: { icon: 'receipt', tone: 'green' },
 };
 const SHOP_FROM_FILE = '';

@@ -19,7 +19,7 @@ import { LIMIT_VALUES } from './limit-values';
 import { OfferList } from './offer-list';
 import { PaywallLinks } from './paywall-links';
 
-/** Below this height, at the default text size, the plans come before the benefits, so that the footer hides neither plan. */
+/** Below this height, scaled by the text size, the plans come first, so that the footer hides neither plan. */
 const MIN_TALL_WINDOW_HEIGHT = 800;
 
 interface OffersScreenProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 
 import { IconButton, type IconButtonProps } from './icon-button';
@@ -33,22 +33,12 @@ export function Header({ title, subtitle, leading, onLeadingPress = navigateBack
       )}
       <View style={styles.titles}>
         {title !== '' && (
-          <Text
-            variant={leading ? 'heading' : 'title'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
+          <Text variant={leading ? 'heading' : 'title'} role="heading" numberOfLines={2} isCompact>
             {title}
           </Text>
         )}
         {subtitle ? (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
+          <Text variant="caption" color="secondaryText" numberOfLines={2} isCompact>
             {subtitle}
           </Text>
         ) : null}

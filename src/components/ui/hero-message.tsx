@@ -1,4 +1,3 @@
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
 
 import { HeroCard } from './hero-card';
@@ -19,7 +18,7 @@ export function HeroMessage({ icon, title, message }: HeroMessageProps) {
     <HeroCard>
       <Icon name={icon} color={colors.onHero} size={28} />
       <Column gap="xs">
-        <Text variant="title" color="onHero" role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text variant="title" color="onHero" role="heading" isCompact>
           {title}
         </Text>
         <Text color="onHero">{message}</Text>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/appearance-context';
 
 import { Text } from './text';
@@ -33,12 +33,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && selectedSurface]}
           >
-            <Text
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              variant="label"
-              color={isSelected ? 'accent' : 'secondaryText'}
-              align="center"
-            >
+            <Text isCompact variant="label" color={isSelected ? 'accent' : 'secondaryText'} align="center">
               {option.label}
             </Text>
           </Touchable>

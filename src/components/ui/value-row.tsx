@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { type ColorName, SPACING } from '@/constants/theme';
 
 import { Text } from './text';
 
@@ -23,7 +23,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps) {
         variant={isTotal ? 'heading' : 'strong'}
         color={valueColor}
         align="right"
-        maxFontSizeMultiplier={isTotal ? MAX_COMPACT_FONT_SCALE : undefined}
+        isCompact={isTotal}
         isTabular
         style={styles.value}
       >

@@ -5,7 +5,6 @@ import { Chip } from '@/components/ui/chip';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useListedRows } from '@/hooks/use-visit-store';
 import type { VisitStore } from '@/lib/visits/store';
 
@@ -16,7 +15,7 @@ export function CountProgress({ store }: { store: VisitStore }) {
   return (
     <Row gap="lg">
       <Column gap="sm" style={styles.progress}>
-        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="caption" color="secondaryText">
+        <Text isCompact variant="caption" color="secondaryText">
           {t('visits.progress', { counted: countedRowCount, total: rows.length })}
         </Text>
         <ProgressBar fraction={countedRowCount / Math.max(rows.length, 1)} label={null} />

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/settings-context';
 import { useVisitRow } from '@/hooks/use-visit-store';
 import { calculateVisitLine, findEntryProblem } from '@/lib/visits/lines';
@@ -103,24 +103,12 @@ export function CountHeadings() {
   const width = useCellWidth();
   return (
     <View style={styles.headings} aria-hidden>
-      <Text
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        variant="label"
-        color="secondaryText"
-        style={styles.description}
-      >
+      <Text isCompact variant="label" color="secondaryText" style={styles.description}>
         {t('columns.product')}
       </Text>
       <View style={styles.controls}>
         {CELLS.map((cell) => (
-          <Text
-            key={cell}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            variant="label"
-            color="secondaryText"
-            align="center"
-            style={{ width }}
-          >
+          <Text key={cell} isCompact variant="label" color="secondaryText" align="center" style={{ width }}>
             {t(`visits.headings.${cell}`)}
           </Text>
         ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/settings-context';
 import { useListedRows } from '@/hooks/use-visit-store';
 import { joinParts } from '@/lib/text';
@@ -23,7 +23,7 @@ export function CountTotals({ store }: { store: VisitStore }) {
   return (
     <View style={styles.totals} accessible>
       <View style={styles.units}>
-        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="strong">
+        <Text isCompact variant="strong">
           {joinParts([
             t(`visits.quantities.${writesSales ? 'soldQuantity' : 'unreportedQuantity'}`, {
               quantity: totals.soldQuantity,
@@ -31,7 +31,7 @@ export function CountTotals({ store }: { store: VisitStore }) {
             t('visits.quantities.refillQuantity', { quantity: totals.refillQuantity }),
           ])}
         </Text>
-        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="caption" color="secondaryText">
+        <Text isCompact variant="caption" color="secondaryText">
           {hasAmounts
             ? t('visits.salesLessCommission', {
                 sales: formatMoney(totals.revenue),
@@ -42,10 +42,10 @@ export function CountTotals({ store }: { store: VisitStore }) {
       </View>
       {hasAmounts && (
         <View style={styles.share}>
-          <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="heading" isTabular>
+          <Text isCompact variant="heading" isTabular>
             {formatMoney(totals.sellerShare)}
           </Text>
-          <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="caption" color="secondaryText">
+          <Text isCompact variant="caption" color="secondaryText">
             {t('visits.totals.sellerShare')}
           </Text>
         </View>
